@@ -1,0 +1,30 @@
+const setupFiles = ['<rootDir>/test/setup/hermes.ts'];
+
+const createPlatformProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.tsx', '**/services/*.test.ts'],
+  setupFiles: [...setupFiles, '<rootDir>/test/setup/nativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/timers.ts'],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    '^react-native-draggable-flatlist$':
+      '<rootDir>/node_modules/react-native-draggable-flatlist/src',
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      roots: ['<rootDir>/test'],
+      testMatch: ['**/*.test.ts', '!**/services/*'],
+      setupFiles,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
