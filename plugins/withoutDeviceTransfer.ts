@@ -1,0 +1,40 @@
+import path from 'node:path';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  XML,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+
+const RESOURCE_NAME = 'data_extraction_rules';
+const EXCLUSIONS = {
+  exclude: ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({
+    $: { domain, path: '.' },
+  })),
+};
+
+const withRulesResource: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const { platformProjectRoot } = modConfig.modRequest;
+      await XML.writeXMLAsync({
+        path: path.join(platformProjectRoot, `app/src/main/res/xml/${RESOURCE_NAME}.xml`),
+        xml: {
+          'data-extraction-rules': { 'cloud-backup': EXCLUSIONS, 'device-transfer': EXCLUSIONS },
+        },
+      });
+      return modConfig;
+    },
+  ]);
+
+/** Excludes app data from device-to-device transfer, which ignores allowBackup on Android 12+. */
+const withoutDeviceTransfer: ConfigPlugin = (config) =>
+  withAndroidManifest(withRulesResource(config), (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
+    return modConfig;
+  });
+
+export default withoutDeviceTransfer;
