@@ -63,7 +63,10 @@ module.exports = defineConfig([
     files: ['src/**', 'App.tsx', 'index.tsx'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true, allowedNames: ['createStyles'] }],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true, allowedNames: ['createStyles'] },
+      ],
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones.slice(1), ...navigationZones, ...screenAreaZones, productionZone] },
@@ -83,7 +86,12 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'expo/fetch', message: NETWORK_MESSAGE },
-        ...['date-fns', 'lucide-react-native', '@expo-google-fonts/inter', '@expo-google-fonts/fredoka'].map((name) => ({
+        ...[
+          'date-fns',
+          'lucide-react-native',
+          '@expo-google-fonts/inter',
+          '@expo-google-fonts/fredoka',
+        ].map((name) => ({
           name,
           allowTypeImports: true,
           message: 'Import by path; the package root adds every module to the bundle.',

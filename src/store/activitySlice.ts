@@ -1,0 +1,99 @@
+import * as domain from '../domain';
+import type { Command } from './persistenceSlice';
+import type { ToastMessage } from './toastSlice';
+import type { SliceContext } from './types';
+
+/** Completions and redemptions: creating them, deciding them, and the undo of each. */
+export interface ActivitySlice {
+  /** `day` defaults to the local day at the moment of the call. */
+  createCompletion(memberId: string, missionId: string, day?: string): void;
+  decideCompletions(
+    keys: readonly domain.CompletionKey[],
+    status: domain.CompletionDecision,
+  ): boolean;
+  deleteCompletion(key: domain.CompletionKey): boolean;
+  createExtraMission(memberId: string, fields: domain.ExtraMissionFields): boolean;
+  createRedemption(memberId: string, wishId: string): void;
+  decideRedemption(key: domain.RedemptionKey, status: domain.RedemptionDecision): boolean;
+}
+
+export function createActivitySlice({
+  get,
+  services: { crypto, feedback },
+}: SliceContext): ActivitySlice {
+  function runDecision(command: Command, message: ToastMessage): boolean {
+    const previousRecords = get().records;
+    if (!get().runParentCommand(command)) return false;
+    feedback.playHaptic('selection');
+    // An edit back to pending would lose every merge, so the undo restores the old revisions.
+    get().showToast(message, { revert: () => get().runParentCommand(() => previousRecords) });
+    return true;
+  }
+
+  return {
+    createCompletion(memberId, missionId, day) {
+      get().refreshTime();
+      const { today, runCommand, showToast } = get();
+      const key = { memberId, missionId, day: day ?? today };
+      if (!runCommand((records, context) => domain.createCompletion(records, context, key))) return;
+
+      const isPending = domain.findCompletion(get().records, key)?.status === 'pending';
+      const title = domain.findById(get().records.missions, missionId)?.title ?? '';
+      feedback.playHaptic('success');
+      showToast(
+        { kind: isPending ? 'completionPending' : 'completionValidated', title },
+        {
+          revert: () =>
+            runCommand((records, context) => domain.deleteCompletion(records, context, key)),
+        },
+      );
+    },
+
+    decideCompletions: (keys, status) =>
+      runDecision(
+        (records, context) => domain.decideCompletions(records, context, keys, status),
+        status === 'validated'
+          ? { kind: 'completionsValidated', count: keys.length }
+          : { kind: 'completionRejected' },
+      ),
+
+    deleteCompletion: (key) =>
+      runDecision((records, context) => domain.deleteCompletion(records, context, key), {
+        kind: 'completionRemoved',
+      }),
+
+    createExtraMission(memberId, fields) {
+      const isCreated = get().runParentCommand((records, context) =>
+        domain.createExtraMission(records, context, memberId, fields),
+      );
+      if (isCreated) get().showToast({ kind: 'extraMissionAdded', title: fields.title });
+      return isCreated;
+    },
+
+    createRedemption(memberId, wishId) {
+      const { findActiveUndo, runCommand, showToast } = get();
+      const actionKey = `${memberId}/${wishId}`;
+      if (findActiveUndo()?.actionKey === actionKey) return;
+
+      const key = { id: crypto.createId(), memberId };
+      if (!runCommand((records, context) => domain.createRedemption(records, context, key, wishId)))
+        return;
+
+      const title = domain.findById(get().records.wishes, wishId)?.title ?? '';
+      feedback.playHaptic('success');
+      showToast(
+        { kind: 'redemptionPending', title },
+        {
+          actionKey,
+          revert: () =>
+            runCommand((records, context) => domain.deleteRedemption(records, context, key)),
+        },
+      );
+    },
+
+    decideRedemption: (key, status) =>
+      runDecision((records, context) => domain.decideRedemption(records, context, key, status), {
+        kind: status === 'granted' ? 'redemptionGranted' : 'redemptionRejected',
+      }),
+  };
+}

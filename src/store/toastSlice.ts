@@ -1,0 +1,78 @@
+import type { BackupError } from '../domain';
+import { createDeadline, type Deadline, getRemainingMs } from './time';
+import type { SliceContext } from './types';
+
+const TOAST_DURATION_MS = 5000;
+// Errors have a second line to read.
+const ERROR_TOAST_DURATION_MS = 8000;
+
+export type ToastMessage =
+  | {
+      kind: 'completionPending' | 'completionValidated' | 'redemptionPending' | 'extraMissionAdded';
+      title: string;
+    }
+  | { kind: 'completionsValidated' | 'templatesAdded'; count: number }
+  | {
+      kind:
+        | 'completionRejected'
+        | 'completionRemoved'
+        | 'redemptionGranted'
+        | 'redemptionRejected'
+        | 'codeChanged'
+        | 'merged'
+        | 'nothingToMerge'
+        | 'replaced'
+        | 'importUndone'
+        | 'reminderDisabled';
+    }
+  | {
+      kind: 'error';
+      cause:
+        | 'readFailed'
+        | 'corruptData'
+        | 'exportFailed'
+        | 'writeFailed'
+        | 'resetFailed'
+        | 'reminderFailed';
+    }
+  | { kind: 'invalidBackup'; cause: BackupError };
+
+interface UndoAction {
+  /** Identifies the action, for callers that ignore a repeat while its toast shows. */
+  actionKey?: string;
+  revert(): void;
+}
+
+export interface Toast {
+  message: ToastMessage;
+  expiresAt: Deadline;
+  undo?: UndoAction;
+}
+
+export interface ToastSlice {
+  toast?: Toast;
+  showToast(message: ToastMessage, undo?: UndoAction): void;
+  dismissToast(): void;
+  /** Checks the deadline itself, because timers pause in the background. */
+  findActiveUndo(): UndoAction | undefined;
+  undoLastAction(): void;
+}
+
+export function createToastSlice({ set, get, services: { clock } }: SliceContext): ToastSlice {
+  return {
+    showToast(message, undo) {
+      const durationMs = 'cause' in message ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS;
+      set({ toast: { message, undo, expiresAt: createDeadline(clock, durationMs) } });
+    },
+    dismissToast: () => set({ toast: undefined }),
+    findActiveUndo() {
+      const { toast } = get();
+      return getRemainingMs(clock, toast?.expiresAt) > 0 ? toast?.undo : undefined;
+    },
+    undoLastAction() {
+      const undo = get().findActiveUndo();
+      get().dismissToast();
+      undo?.revert();
+    },
+  };
+}
