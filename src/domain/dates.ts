@@ -37,8 +37,9 @@ export function getLocalDay(time: ZonedTime): string {
   return getTimestampDay(formatLocalTimestamp(time));
 }
 
-export function getMsSinceMidnight({ epochMs, utcOffsetMinutes }: ZonedTime): number {
-  return (epochMs + utcOffsetMinutes * millisecondsInMinute) % millisecondsInDay;
+/** Formats as HH:mm. */
+export function getLocalTimeOfDay(time: ZonedTime): string {
+  return formatLocalTimestamp(time).slice(11, 16);
 }
 
 export function getMonth(dayOrTimestamp: string): string {

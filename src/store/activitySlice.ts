@@ -5,6 +5,9 @@ import type { SliceContext } from './types';
 
 /** Completions and redemptions: creating them, deciding them, and the undo of each. */
 export interface ActivitySlice {
+  /** What the last action achieved, until its celebration ends. */
+  milestone?: domain.Milestone;
+  dismissMilestone(): void;
   /** `day` defaults to the local day at the moment of the call. */
   createCompletion(memberId: string, missionId: string, day?: string): void;
   decideCompletions(
@@ -18,28 +21,38 @@ export interface ActivitySlice {
 }
 
 export function createActivitySlice({
+  set,
   get,
   services: { crypto, feedback },
 }: SliceContext): ActivitySlice {
+  function detectMilestone(previousRecords: domain.FamilyRecords, memberId?: string): void {
+    const milestone = domain.findMilestone(previousRecords, get().records, get().today, memberId);
+    if (milestone) set({ milestone });
+  }
+
   function runDecision(command: Command, message: ToastMessage): boolean {
     const previousRecords = get().records;
     if (!get().runParentCommand(command)) return false;
     feedback.playHaptic('selection');
+    detectMilestone(previousRecords);
     // An edit back to pending would lose every merge, so the undo restores the old revisions.
     get().showToast(message, { revert: () => get().runParentCommand(() => previousRecords) });
     return true;
   }
 
   return {
+    dismissMilestone: () => set({ milestone: undefined }),
+
     createCompletion(memberId, missionId, day) {
       get().refreshTime();
-      const { today, runCommand, showToast } = get();
+      const { records: previousRecords, today, runCommand, showToast } = get();
       const key = { memberId, missionId, day: day ?? today };
       if (!runCommand((records, context) => domain.createCompletion(records, context, key))) return;
 
       const isPending = domain.findCompletion(get().records, key)?.status === 'pending';
       const title = domain.findById(get().records.missions, missionId)?.title ?? '';
       feedback.playHaptic('success');
+      detectMilestone(previousRecords, memberId);
       showToast(
         { kind: isPending ? 'completionPending' : 'completionValidated', title },
         {
@@ -63,11 +76,14 @@ export function createActivitySlice({
       }),
 
     createExtraMission(memberId, fields) {
+      const previousRecords = get().records;
       const isCreated = get().runParentCommand((records, context) =>
         domain.createExtraMission(records, context, memberId, fields),
       );
-      if (isCreated) get().showToast({ kind: 'extraMissionAdded', title: fields.title });
-      return isCreated;
+      if (!isCreated) return false;
+      detectMilestone(previousRecords);
+      get().showToast({ kind: 'recordAdded', title: fields.title });
+      return true;
     },
 
     createRedemption(memberId, wishId) {

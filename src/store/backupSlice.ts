@@ -2,6 +2,8 @@ import {
   type Backup,
   formatUtcTimestamp,
   getBackupFileName,
+  getImportPreview,
+  type ImportPreview,
   MAX_BACKUP_BYTES,
   parseBackup,
   type ParseBackupResult,
@@ -11,6 +13,11 @@ import { logError } from '../services/logError';
 import { getZonedTime } from './time';
 import type { SliceContext } from './types';
 
+export interface PreviewedBackup {
+  backup: Backup;
+  preview: ImportPreview;
+}
+
 /** Writing, picking and reading backup files. Nothing here changes the records. */
 export interface BackupSlice {
   /** Needs no parent mode: "Forgot code" offers it, and the file holds no settings. */
@@ -18,7 +25,7 @@ export interface BackupSlice {
   /** Resolves to the picked file's URI, or undefined when there is none. */
   pickBackupFile(): Promise<string | undefined>;
   /** Shows the cause in a toast and resolves to undefined when the file is not a valid backup. */
-  readBackupFile(uri: string): Promise<Backup | undefined>;
+  previewBackupFile(uri: string): Promise<PreviewedBackup | undefined>;
 }
 
 export function createBackupSlice({
@@ -76,10 +83,12 @@ export function createBackupSlice({
       }
     },
 
-    async readBackupFile(uri) {
+    async previewBackupFile(uri) {
       const result = await parseFile(uri);
       files.deleteTemporaryCopy(uri).catch(logError);
-      if (result.success) return result;
+      if (result.success) {
+        return { backup: result, preview: getImportPreview(get().records, result.records) };
+      }
       get().showToast({ kind: 'invalidBackup', cause: result.error });
       return undefined;
     },

@@ -10,6 +10,7 @@ import { createParentModeSlice } from './parentModeSlice';
 import { createPersistenceSlice } from './persistenceSlice';
 import { createReminderSlice } from './reminderSlice';
 import { createReplacementSlice } from './replacementSlice';
+import { createSelectionSlice } from './selectionSlice';
 import { createToastSlice } from './toastSlice';
 import type { AppState, AppStore } from './types';
 
@@ -26,6 +27,7 @@ export function createAppStore(services: AppServices): AppStore {
       ...createPersistenceSlice(context),
       ...createReminderSlice(context),
       ...createReplacementSlice(context),
+      ...createSelectionSlice(context),
       ...createToastSlice(context),
     };
   });

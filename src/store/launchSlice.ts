@@ -1,4 +1,4 @@
-import { getLocalDay } from '../domain';
+import { getLocalDay, getLocalTimeOfDay, parseTimeOfDay } from '../domain';
 import { logError } from '../services/logError';
 import type { StorageSnapshot } from '../storage/readSnapshot';
 import { getZonedTime } from './time';
@@ -9,9 +9,10 @@ export interface LaunchSlice {
   /** What a failed load could read. */
   partialSnapshot?: StorageSnapshot;
   today: string;
+  localHour: number;
   loadData(): Promise<void>;
   continueWithPartialData(): Promise<void>;
-  /** Updates everything that depends on the time: the day, parent mode and the lockout. */
+  /** Updates everything that depends on the time: the day, parent mode, the lockout, the toast. */
   refreshTime(): void;
 }
 
@@ -32,9 +33,14 @@ export function createLaunchSlice({ set, get, services, repository }: SliceConte
     await get().saveChanges();
   }
 
+  function readLocalTime(): Pick<LaunchSlice, 'today' | 'localHour'> {
+    const now = getZonedTime(services.clock);
+    return { today: getLocalDay(now), localHour: parseTimeOfDay(getLocalTimeOfDay(now)).hour };
+  }
+
   return {
     loadStatus: 'loading',
-    today: getLocalDay(getZonedTime(services.clock)),
+    ...readLocalTime(),
 
     async loadData() {
       const snapshot = (await repository.loadSnapshot().catch(logError)) ?? undefined;
@@ -57,9 +63,10 @@ export function createLaunchSlice({ set, get, services, repository }: SliceConte
     },
 
     refreshTime() {
-      set({ today: getLocalDay(getZonedTime(services.clock)) });
+      set(readLocalTime());
       get().checkParentMode();
       get().checkLockout();
+      get().dismissExpiredToast();
     },
   };
 }

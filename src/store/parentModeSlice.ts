@@ -13,7 +13,7 @@ const DEFAULT_REMINDER_TIME = '19:00';
 export interface ParentModeSlice {
   parentModeExpiresAt?: Deadline;
   lockoutExpiresAt?: Deadline;
-  /** True from creating a code until the first member is added or that step is skipped. */
+  /** True from creating a code until the first member is added or a backup is imported. */
   isOnboarding: boolean;
   createParentCode(code: string): Promise<void>;
   endOnboarding(): void;

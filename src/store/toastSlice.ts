@@ -8,7 +8,7 @@ const ERROR_TOAST_DURATION_MS = 8000;
 
 export type ToastMessage =
   | {
-      kind: 'completionPending' | 'completionValidated' | 'redemptionPending' | 'extraMissionAdded';
+      kind: 'completionPending' | 'completionValidated' | 'redemptionPending' | 'recordAdded';
       title: string;
     }
   | { kind: 'completionsValidated' | 'templatesAdded'; count: number }
@@ -53,6 +53,7 @@ export interface ToastSlice {
   toast?: Toast;
   showToast(message: ToastMessage, undo?: UndoAction): void;
   dismissToast(): void;
+  dismissExpiredToast(): void;
   /** Checks the deadline itself, because timers pause in the background. */
   findActiveUndo(): UndoAction | undefined;
   undoLastAction(): void;
@@ -65,9 +66,13 @@ export function createToastSlice({ set, get, services: { clock } }: SliceContext
       set({ toast: { message, undo, expiresAt: createDeadline(clock, durationMs) } });
     },
     dismissToast: () => set({ toast: undefined }),
+    dismissExpiredToast() {
+      const { toast, dismissToast } = get();
+      if (toast && getRemainingMs(clock, toast.expiresAt) === 0) dismissToast();
+    },
     findActiveUndo() {
-      const { toast } = get();
-      return getRemainingMs(clock, toast?.expiresAt) > 0 ? toast?.undo : undefined;
+      get().dismissExpiredToast();
+      return get().toast?.undo;
     },
     undoLastAction() {
       const undo = get().findActiveUndo();

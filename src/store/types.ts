@@ -10,6 +10,7 @@ import type { ParentModeSlice } from './parentModeSlice';
 import type { PersistenceSlice } from './persistenceSlice';
 import type { ReminderSlice } from './reminderSlice';
 import type { ReplacementSlice } from './replacementSlice';
+import type { SelectionSlice } from './selectionSlice';
 import type { ToastSlice } from './toastSlice';
 
 export type AppState = ActivitySlice &
@@ -20,7 +21,15 @@ export type AppState = ActivitySlice &
   PersistenceSlice &
   ReminderSlice &
   ReplacementSlice &
+  SelectionSlice &
   ToastSlice;
+
+/** The functions of `AppState`. */
+export type AppActions = {
+  [
+    Key in keyof AppState as AppState[Key] extends (...args: never[]) => unknown ? Key : never
+  ]: AppState[Key];
+};
 
 export type AppStore = StoreApi<AppState>;
 

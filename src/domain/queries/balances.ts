@@ -9,10 +9,18 @@ export interface WishAvailability {
   pendingCount: number;
 }
 
+/** `spent` includes the points that pending redemptions reserve. */
+export function getPointTotals(
+  records: FamilyRecords,
+  memberId: string,
+): Record<'earned' | 'spent' | 'balance', number> {
+  const earned = getCompletionSummary(records, memberId).points;
+  const spent = getRedemptionSummary(records, memberId).cost;
+  return { earned, spent, balance: earned - spent };
+}
+
 export function getBalance(records: FamilyRecords, memberId: string): number {
-  return (
-    getCompletionSummary(records, memberId).points - getRedemptionSummary(records, memberId).cost
-  );
+  return getPointTotals(records, memberId).balance;
 }
 
 export function getMissingPointCount(balance: number, cost: number): number {

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -13,11 +14,8 @@ export interface CalendarDay {
   isConnectedToNext: boolean;
 }
 
-interface CalendarMonth {
-  /** The number of blank cells before day 1. */
-  leadingCellCount: number;
-  days: CalendarDay[];
-}
+/** Seven cells. Those outside the month are undefined. */
+type CalendarWeek = (CalendarDay | undefined)[];
 
 function getDayStatus(
   records: FamilyRecords,
@@ -29,12 +27,12 @@ function getDayStatus(
   return summary?.completions.some(({ status }) => status === 'pending') ? 'pending' : 'empty';
 }
 
-export function getCalendarMonth(
+export function getCalendarWeeks(
   records: FamilyRecords,
   memberId: string,
   month: string,
   firstWeekday: number,
-): CalendarMonth {
+): CalendarWeek[] {
   const firstDay = `${month}-01`;
   // One extra day at each end lets a streak connect across months.
   const cells = Array.from({ length: getDaysInMonth(parseISO(month)) + 2 }, (_, dayOfMonth) => {
@@ -42,13 +40,18 @@ export function getCalendarMonth(
     return { day, dayOfMonth, status: getDayStatus(records, memberId, day) };
   });
   const isFilled = (dayOfMonth: number): boolean => cells[dayOfMonth]?.status === 'filled';
+  const days = cells.slice(1, -1).map((cell) => ({
+    ...cell,
+    isConnectedToPrevious: isFilled(cell.dayOfMonth) && isFilled(cell.dayOfMonth - 1),
+    isConnectedToNext: isFilled(cell.dayOfMonth) && isFilled(cell.dayOfMonth + 1),
+  }));
 
-  return {
-    leadingCellCount: getOrderedWeekdays(firstWeekday).indexOf(getWeekday(firstDay)),
-    days: cells.slice(1, -1).map((cell) => ({
-      ...cell,
-      isConnectedToPrevious: isFilled(cell.dayOfMonth) && isFilled(cell.dayOfMonth - 1),
-      isConnectedToNext: isFilled(cell.dayOfMonth) && isFilled(cell.dayOfMonth + 1),
-    })),
-  };
+  const weekdays = getOrderedWeekdays(firstWeekday);
+  const leadingCellCount = weekdays.indexOf(getWeekday(firstDay));
+  const weekCount = Math.ceil((leadingCellCount + days.length) / daysInWeek);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    weekdays.map(
+      (_weekday, columnIndex) => days[weekIndex * daysInWeek + columnIndex - leadingCellCount],
+    ),
+  );
 }

@@ -64,18 +64,21 @@ function getGoalDayPoints(records: FamilyRecords, goal: Goal, day: string): numb
 }
 
 /** Oldest first. */
-export function getActiveGoalOverviews(records: FamilyRecords, today: string): GoalOverview[] {
+export function getActiveGoals(records: FamilyRecords): Goal[] {
   return records.goals
     .filter(({ deleted, status }) => !deleted && status === 'active')
     .sort(
       (left, right) =>
         compareInstants(left.startedAt, right.startedAt) || compareStrings(left.id, right.id),
-    )
-    .map((goal) => ({
-      goal,
-      ...getGoalProgress(records, goal),
-      todayPoints: getGoalDayPoints(records, goal, today),
-    }));
+    );
+}
+
+export function getActiveGoalOverviews(records: FamilyRecords, today: string): GoalOverview[] {
+  return getActiveGoals(records).map((goal) => ({
+    goal,
+    ...getGoalProgress(records, goal),
+    todayPoints: getGoalDayPoints(records, goal, today),
+  }));
 }
 
 /** Most recently completed first. */

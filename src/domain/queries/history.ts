@@ -14,6 +14,7 @@ export type HistoryEntry =
 interface HistoryPage {
   /** Newest first. */
   days: { day: string; entries: HistoryEntry[] }[];
+  entryCount: number;
   hasMore: boolean;
 }
 
@@ -59,5 +60,9 @@ export function getHistory(
     pageEntries.push(...getMonthEntries(records, memberId, month));
   }
   const entriesByDay = groupByKey(pageEntries, ({ day }) => day);
-  return { days: [...entriesByDay].map(([day, entries]) => ({ day, entries })), hasMore };
+  return {
+    days: [...entriesByDay].map(([day, entries]) => ({ day, entries })),
+    entryCount: pageEntries.length,
+    hasMore,
+  };
 }

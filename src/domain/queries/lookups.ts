@@ -6,7 +6,7 @@ import { groupByKey, memoizeByReference } from '../utils';
 
 export interface FolderGroup<T> {
   /** Undefined for the group of items with no live folder. */
-  folder?: Folder;
+  folder?: Pick<Folder, 'id' | 'name'>;
   items: T[];
 }
 

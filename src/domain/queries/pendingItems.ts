@@ -6,31 +6,33 @@ import { getBalance, getMissingPointCount } from './balances';
 import { findById, getMembers } from './lookups';
 import { getCompletionSummary, getRedemptionSummary } from './summaries';
 
-export interface PendingCompletion {
-  completion: Completion;
+interface PendingCompletion {
+  kind: 'completion';
+  record: Completion;
   member: Member;
-  mission?: Mission;
+  subject?: Mission;
 }
 
-export interface PendingRedemption {
-  redemption: Redemption;
+interface PendingRedemption {
+  kind: 'redemption';
+  record: Redemption;
   member: Member;
-  wish?: Wish;
+  subject?: Wish;
   /** Above 0 when a later correction left the request uncovered. */
   missingPointCount: number;
 }
 
-export interface PendingItems {
-  /** Newest day first. */
-  days: { day: string; items: PendingCompletion[] }[];
-  redemptions: PendingRedemption[];
-}
+export type PendingItem = PendingCompletion | PendingRedemption;
+
+export type PendingSection =
+  { day: string; items: PendingCompletion[] } | { day: undefined; items: PendingRedemption[] };
 
 function getPendingCompletions(records: FamilyRecords, member: Member): PendingCompletion[] {
-  return getCompletionSummary(records, member.id).pending.map((completion) => ({
-    completion,
+  return getCompletionSummary(records, member.id).pending.map((record) => ({
+    kind: 'completion',
+    record,
     member,
-    mission: findById(records.missions, completion.missionId),
+    subject: findById(records.missions, record.missionId),
   }));
 }
 
@@ -40,27 +42,25 @@ function getPendingRedemptions(records: FamilyRecords, member: Member): PendingR
     compareInstants(left.createdAt, right.createdAt),
   );
   let availablePoints = getBalance(records, member.id) + sumBy(pending, ({ cost }) => cost);
-  return pending.map((redemption) => {
-    const missingPointCount = getMissingPointCount(availablePoints, redemption.cost);
-    availablePoints -= redemption.cost;
-    return {
-      redemption,
-      member,
-      wish: findById(records.wishes, redemption.wishId),
-      missingPointCount,
-    };
+  return pending.map((record) => {
+    const missingPointCount = getMissingPointCount(availablePoints, record.cost);
+    availablePoints -= record.cost;
+    const subject = findById(records.wishes, record.wishId);
+    return { kind: 'redemption', record, member, subject, missingPointCount };
   });
 }
 
-export function getPendingItems(records: FamilyRecords): PendingItems {
+/** Returns a section of completions for each day, newest first, then one of all redemptions. */
+export function getPendingSections(records: FamilyRecords): PendingSection[] {
   const members = getMembers(records);
   const completions = members.flatMap((member) => getPendingCompletions(records, member));
-  return {
-    days: [...groupByKey(completions, ({ completion }) => completion.day)]
-      .map(([day, items]) => ({ day, items }))
-      .sort((left, right) => compareStrings(right.day, left.day)),
-    redemptions: members.flatMap((member) => getPendingRedemptions(records, member)),
-  };
+  const redemptions = members.flatMap((member) => getPendingRedemptions(records, member));
+  const daySections = [...groupByKey(completions, ({ record }) => record.day)]
+    .map(([day, items]) => ({ day, items }))
+    .sort((left, right) => compareStrings(right.day, left.day));
+  return redemptions.length > 0
+    ? [...daySections, { day: undefined, items: redemptions }]
+    : daySections;
 }
 
 export function getPendingCount(records: FamilyRecords): number {
