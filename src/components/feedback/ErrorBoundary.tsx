@@ -1,0 +1,25 @@
+import { Component, type ComponentType, type ReactNode } from 'react';
+
+interface ErrorBoundaryProps {
+  fallback: ComponentType<{ onRetry(): void }>;
+  children: ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** React itself logs the error that this catches. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    const { fallback: Fallback, children } = this.props;
+    if (!this.state.hasError) return children;
+    return <Fallback onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

@@ -1,0 +1,23 @@
+import { useAppState } from '../contexts/StoreContext';
+import { type FamilyRecords, findLiveById, getPendingCount, type Member } from '../domain';
+
+export function useRecords(): FamilyRecords {
+  return useAppState((state) => state.records);
+}
+
+export function useToday(): string {
+  return useAppState((state) => state.today);
+}
+
+export function useIsParentMode(): boolean {
+  return useAppState((state) => state.parentModeExpiresAt !== undefined);
+}
+
+/** Undefined when an import has deleted the member while its screen is in the stack. */
+export function useMember(memberId: string): Member | undefined {
+  return useAppState((state) => findLiveById(state.records.members, memberId));
+}
+
+export function usePendingCount(): number {
+  return useAppState((state) => getPendingCount(state.records));
+}
