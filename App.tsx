@@ -1,0 +1,41 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { BlockingOverlay } from './src/components/feedback/BlockingOverlay';
+import { CelebrationOverlay } from './src/components/feedback/CelebrationOverlay';
+import { ErrorBoundary } from './src/components/feedback/ErrorBoundary';
+import { ToastAnnouncer } from './src/components/feedback/ToastAnnouncer';
+import { LaunchGate } from './src/components/LaunchGate';
+import { LocaleProvider } from './src/contexts/LocaleContext';
+import { StoreProvider } from './src/contexts/StoreContext';
+import { ThemeProvider } from './src/contexts/ThemeContext';
+import { NavigationRoot } from './src/navigation/NavigationRoot';
+import { RecoveryScreen } from './src/screens/failure/RecoveryScreen';
+import type { AppServices } from './src/services/types';
+
+export function App({ services }: { services: AppServices }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StoreProvider services={services}>
+          <LocaleProvider>
+            <ThemeProvider>
+              <StatusBar style="auto" />
+              <LaunchGate>
+                <BlockingOverlay>
+                  <ErrorBoundary fallback={RecoveryScreen}>
+                    <NavigationRoot />
+                    <CelebrationOverlay />
+                  </ErrorBoundary>
+                </BlockingOverlay>
+                <ToastAnnouncer />
+              </LaunchGate>
+            </ThemeProvider>
+          </LocaleProvider>
+        </StoreProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,83 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Gift from 'lucide-react-native/icons/gift';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sun from 'lucide-react-native/icons/sun';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MissionRow } from '../../components/activity/MissionRow';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { CreationButtons } from '../../components/CreationButtons';
+import { EmptyState } from '../../components/EmptyState';
+import { FolderSections } from '../../components/FolderSections';
+import { BackHeader } from '../../components/layout/Header';
+import { ScrollScreen } from '../../components/layout/Screen';
+import { MissingMemberScreen } from '../../components/MissingMemberScreen';
+import { getDayMissionGroups, getMemberOverview } from '../../domain';
+import { useMember, useRecords, useToday } from '../../hooks/storeSelectors';
+import { useTabNavigation } from '../../hooks/useTabNavigation';
+import type { ScreenProps } from '../../navigation/types';
+import { MemberBanner } from './components/MemberBanner';
+import { ParentModeBanner } from './components/ParentModeBanner';
+
+export function MemberTodayScreen({ navigation, route }: ScreenProps<'MemberToday'>): ReactNode {
+  const { memberId } = route.params;
+  const { t } = useTranslation();
+  const openTab = useTabNavigation();
+  const records = useRecords();
+  const today = useToday();
+  const member = useMember(memberId);
+  const groups = useMemo(
+    () => (member ? getDayMissionGroups(records, member, today) : []),
+    [records, member, today],
+  );
+  if (!member) return <MissingMemberScreen />;
+
+  const linkProps = { isCompact: true, variant: 'tinted' } as const;
+  return (
+    <ScrollScreen header={<BackHeader title={t('common.today')} />}>
+      <MemberBanner overview={getMemberOverview(records, member, today)} />
+      <ButtonRow>
+        <Button
+          {...linkProps}
+          icon={CalendarDays}
+          title={t('calendar.link')}
+          onPress={() => navigation.navigate('Calendar', { memberId })}
+        />
+        <Button
+          {...linkProps}
+          icon={Gift}
+          title={t('collections.wishes')}
+          onPress={() => openTab('Wishes')}
+        />
+        <Button
+          {...linkProps}
+          icon={History}
+          title={t('history.link')}
+          onPress={() => navigation.navigate('History', { memberId })}
+        />
+      </ButtonRow>
+      {member.role === 'child' && <ParentModeBanner />}
+      <FolderSections
+        groups={groups}
+        renderItems={(items) =>
+          items.map((item) => <MissionRow key={item.missionId} member={member} {...item} />)
+        }
+      />
+      {groups.length === 0 && (
+        <EmptyState icon={Sun} title={t('today.emptyTitle')} message={t('today.emptyMessage')}>
+          <CreationButtons kind="mission" />
+        </EmptyState>
+      )}
+      <Button
+        isCompact
+        variant="plain"
+        icon={Sparkles}
+        title={t('extraMission.title')}
+        onPress={() => navigation.navigate('ExtraMission', { memberId })}
+      />
+    </ScrollScreen>
+  );
+}
