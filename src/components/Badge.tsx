@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xxs,
     borderRadius: radii.lg,
   },

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
 import { type ColorName, radii, sizes, spacing } from '../theme';
@@ -20,8 +20,9 @@ interface ButtonProps {
   icon?: LucideIcon;
   variant?: ButtonVariant;
   isCompact?: boolean;
+  /** Puts the icon above the title. */
+  isStacked?: boolean;
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 const VARIANT_COLORS: Record<ButtonVariant | 'disabled', { text: ColorName; fill?: ColorName }> = {
@@ -40,8 +41,8 @@ export function Button({
   icon,
   variant = 'primary',
   isCompact = false,
+  isStacked = false,
   isDisabled = false,
-  style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { text, fill } = VARIANT_COLORS[isDisabled ? 'disabled' : variant];
@@ -54,10 +55,9 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         fill && { backgroundColor: colors[fill] },
-        style,
       ]}
     >
-      <View style={styles.titleRow}>
+      <View style={isStacked ? styles.titleColumn : styles.titleRow}>
         {icon && <Icon glyph={icon} color={text} size={isCompact ? 18 : 20} />}
         <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'} color={text} isCentered>
           {title}
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  titleColumn: { alignItems: 'center', gap: 2, paddingVertical: spacing.xxs },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
 });

@@ -51,6 +51,7 @@ export function MainTabs(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarLabelStyle: { fontFamily, fontSize, lineHeight },
         tabBarBadgeStyle: { fontFamily, fontSize: 11, color: colors.onPrimary, end: -10 },

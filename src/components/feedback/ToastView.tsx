@@ -25,13 +25,25 @@ export function ToastView({ bottomInset = 0 }: { bottomInset?: number }): ReactN
     <View style={[getColumnStyle('form'), styles.container, { bottom: bottomInset + spacing.sm }]}>
       <View style={styles.toast}>
         <View accessible role="alert" style={styles.text}>
-          <AppText variant={detail ? 'captionStrong' : 'caption'} color="inverseText">
-            {title}
-          </AppText>
-          {detail !== undefined && (
-            <AppText variant="caption" color="inverseText">
-              {detail}
+          {detail === undefined ? (
+            // Bounded, so that the toast of a tick fits in TOAST_CLEARANCE.
+            <AppText
+              variant="caption"
+              color="inverseText"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
             </AppText>
+          ) : (
+            <>
+              <AppText variant="captionStrong" color="inverseText">
+                {title}
+              </AppText>
+              <AppText variant="caption" color="inverseText">
+                {detail}
+              </AppText>
+            </>
           )}
         </View>
         {toast.undo ? (

@@ -9,6 +9,7 @@ import DraggableFlatList, {
 import { useActions, useServices } from '../../contexts/StoreContext';
 import { type FolderGroup, hasItems, type RecordMove } from '../../domain';
 import { spacing } from '../../theme';
+import { AppText } from '../AppText';
 import { getContentStyle } from '../layout/contentStyles';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { SectionHeader } from '../SectionHeader';
@@ -55,8 +56,18 @@ export function ReorderableList<Item extends Identified>({
   }
 
   function renderRow({ item: row, drag }: RenderItemParams<ReorderableRow<Item>>): ReactNode {
-    if (row.kind === 'header')
-      return <SectionHeader title={row.folder?.name ?? t('folders.noFolder')} />;
+    if (row.kind === 'header') {
+      return (
+        <>
+          <SectionHeader title={row.folder?.name ?? t('folders.noFolder')} />
+          {row.isEmpty && (
+            <AppText variant="caption" color="secondaryText">
+              {t('reordering.emptyGroup')}
+            </AppText>
+          )}
+        </>
+      );
+    }
 
     const { leading, title, subtitle } = describeItem(row.item);
     return (

@@ -5,7 +5,7 @@ export interface Identified {
 }
 
 export type ReorderableRow<Item> =
-  | { key: string; kind: 'header'; folder: FolderGroup<Item>['folder'] }
+  | { key: string; kind: 'header'; folder: FolderGroup<Item>['folder']; isEmpty: boolean }
   | { key: string; kind: 'item'; item: Item };
 
 /** Flattens `groups`. Empty groups keep their header, so that an item can be dropped under it. */
@@ -15,7 +15,10 @@ export function buildRows<Item extends Identified>(
   return groups.flatMap(({ folder, items }): ReorderableRow<Item>[] => {
     const itemRows = items.map((item) => ({ key: item.id, kind: 'item', item }) as const);
     if (groups.length === 1) return itemRows;
-    return [{ key: `header/${folder?.id ?? ''}`, kind: 'header', folder }, ...itemRows];
+    return [
+      { key: `header/${folder?.id ?? ''}`, kind: 'header', folder, isEmpty: items.length === 0 },
+      ...itemRows,
+    ];
   });
 }
 

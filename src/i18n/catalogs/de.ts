@@ -63,7 +63,8 @@ export const de: Catalog = {
   parentMode: {
     timerLabel: 'Elternmodus sperren, noch {{time}}',
     lockedSubtitle: 'Bestätigen, bearbeiten, sichern',
-    bannerTitle: 'Elternmodus ist an: Häkchen zählen sofort.',
+    bannerTitle: 'Elternmodus ist an',
+    bannerMessage: 'Häkchen zählen sofort.',
     lock: 'Sperren und weitergeben',
   },
   setup: {
@@ -81,7 +82,7 @@ export const de: Catalog = {
     delete: 'Mitglied löschen',
     deleteMessage:
       'Der Verlauf bleibt erhalten und die Punkte zählen weiter für eure Ziele. In der Mitgliederliste kannst du das Mitglied zurückholen.',
-    namePlaceholder: 'Vorname oder Spitzname',
+    namePlaceholder: 'Vorname',
     emptyTitle: 'Füge das erste Mitglied hinzu',
     emptyMessage: 'Kinder und Erwachsene haben eigene Missionen und Punkte.',
     streakLabel: 'Serie {{days, number}}',
@@ -199,6 +200,7 @@ export const de: Catalog = {
   },
   reordering: {
     handleLabel: '{{title}} verschieben',
+    emptyGroup: 'Noch leer. Zieh etwas hierher.',
     moveUp: 'Nach oben',
     moveDown: 'Nach unten',
     movedUp: 'Nach oben verschoben',

@@ -61,7 +61,8 @@ export const en = {
   parentMode: {
     timerLabel: 'Lock parent mode, {{time}} left',
     lockedSubtitle: 'Approve, edit and back up',
-    bannerTitle: 'Parent mode is on: ticks count at once.',
+    bannerTitle: 'Parent mode is on',
+    bannerMessage: 'Ticks count at once.',
     lock: 'Lock and hand over',
   },
   setup: {
@@ -79,7 +80,7 @@ export const en = {
     delete: 'Delete member',
     deleteMessage:
       'Their history is kept and their points stay in your goals. You can restore them from the member list.',
-    namePlaceholder: 'First name or nickname',
+    namePlaceholder: 'First name',
     emptyTitle: 'Add your first member',
     emptyMessage: 'Children and adults each get their own missions and points.',
     streakLabel: 'streak {{days, number}}',
@@ -197,6 +198,7 @@ export const en = {
   },
   reordering: {
     handleLabel: 'Reorder {{title}}',
+    emptyGroup: 'Nothing here. Drag something in.',
     moveUp: 'Move up',
     moveDown: 'Move down',
     movedUp: 'Moved up',

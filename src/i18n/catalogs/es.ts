@@ -64,7 +64,8 @@ export const es: Catalog = {
   parentMode: {
     timerLabel: 'Bloquear el modo parental, quedan {{time}}',
     lockedSubtitle: 'Aprobar, editar y guardar copias',
-    bannerTitle: 'Modo parental: lo que marques cuenta al instante.',
+    bannerTitle: 'El modo parental está activado',
+    bannerMessage: 'Lo que marques cuenta al instante.',
     lock: 'Bloquear y pasar el teléfono',
   },
   setup: {
@@ -200,6 +201,7 @@ export const es: Catalog = {
   },
   reordering: {
     handleLabel: 'Mover {{title}}',
+    emptyGroup: 'No hay nada. Arrastra algo aquí.',
     moveUp: 'Subir',
     moveDown: 'Bajar',
     movedUp: 'Se ha subido',

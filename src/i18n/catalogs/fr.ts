@@ -64,7 +64,8 @@ export const fr: Catalog = {
   parentMode: {
     timerLabel: 'Verrouiller le mode parent, reste {{time}}',
     lockedSubtitle: 'Valider, modifier et sauvegarder',
-    bannerTitle: 'Mode parent : les missions cochées comptent aussitôt.',
+    bannerTitle: 'Le mode parent est activé',
+    bannerMessage: 'Les missions cochées comptent aussitôt.',
     lock: 'Verrouiller et passer le téléphone',
   },
   setup: {
@@ -82,7 +83,7 @@ export const fr: Catalog = {
     delete: 'Supprimer le membre',
     deleteMessage:
       'Son historique est conservé et ses points restent dans vos objectifs. Vous pourrez le restaurer depuis la liste des membres.',
-    namePlaceholder: 'Prénom ou surnom',
+    namePlaceholder: 'Prénom',
     emptyTitle: 'Ajoutez votre premier membre',
     emptyMessage: 'Enfants et adultes ont chacun leurs missions et leurs points.',
     streakLabel: 'série de {{days, number}}',
@@ -202,6 +203,7 @@ export const fr: Catalog = {
   },
   reordering: {
     handleLabel: 'Déplacer {{title}}',
+    emptyGroup: 'Rien ici. Faites-y glisser un élément.',
     moveUp: 'Monter',
     moveDown: 'Descendre',
     movedUp: 'Déplacé vers le haut',

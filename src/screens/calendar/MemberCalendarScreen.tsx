@@ -10,7 +10,7 @@ import { BackHeader } from '../../components/layout/Header';
 import { ScrollScreen } from '../../components/layout/Screen';
 import { MissingMemberScreen } from '../../components/MissingMemberScreen';
 import { getStreaks } from '../../domain';
-import { useMember, useRecords, useToday } from '../../hooks/storeSelectors';
+import { useIsParentMode, useMember, useRecords, useToday } from '../../hooks/storeSelectors';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { DaySheet } from './components/DaySheet';
@@ -20,6 +20,7 @@ import { StreakTile } from './components/StreakTile';
 export function MemberCalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
   const { t } = useTranslation();
   const records = useRecords();
+  const isParentMode = useIsParentMode();
   const today = useToday();
   const member = useMember(route.params.memberId);
   const [selectedDay, setSelectedDay] = useState<string>();
@@ -36,7 +37,7 @@ export function MemberCalendarScreen({ route }: ScreenProps<'Calendar'>): ReactN
       header={
         <BackHeader
           title={t('calendar.title', { name: member.name })}
-          accessory={<Avatar member={member} />}
+          accessory={!isParentMode && <Avatar member={member} />}
         />
       }
       overlay={daySheet}

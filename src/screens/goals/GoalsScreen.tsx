@@ -69,6 +69,9 @@ export function GoalsScreen(): ReactNode {
           <CompletedGoalRow goal={item} onEdit={() => openEditor(item.id)} />
         )}
         ListHeaderComponent={listHeader}
+        ListHeaderComponentStyle={
+          activeGoals.length + completedGoals.length === 0 && styles.listHeader
+        }
         windowSize={3}
         contentContainerStyle={getContentStyle('grid', spacing.xs)}
       />
@@ -82,4 +85,4 @@ export function GoalsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ listHeader: { gap: spacing.md } });
+const styles = StyleSheet.create({ listHeader: { flexGrow: 1, gap: spacing.md } });

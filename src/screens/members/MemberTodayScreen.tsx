@@ -1,6 +1,3 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Gift from 'lucide-react-native/icons/gift';
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import { type ReactNode, useMemo } from 'react';
@@ -8,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { MissionRow } from '../../components/activity/MissionRow';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { CreationButtons } from '../../components/CreationButtons';
 import { EmptyState } from '../../components/EmptyState';
 import { FolderSections } from '../../components/FolderSections';
@@ -17,15 +13,14 @@ import { ScrollScreen } from '../../components/layout/Screen';
 import { MissingMemberScreen } from '../../components/MissingMemberScreen';
 import { getDayMissionGroups, getMemberOverview } from '../../domain';
 import { useMember, useRecords, useToday } from '../../hooks/storeSelectors';
-import { useTabNavigation } from '../../hooks/useTabNavigation';
 import type { ScreenProps } from '../../navigation/types';
 import { MemberBanner } from './components/MemberBanner';
+import { MemberLinks } from './components/MemberLinks';
 import { ParentModeBanner } from './components/ParentModeBanner';
 
 export function MemberTodayScreen({ navigation, route }: ScreenProps<'MemberToday'>): ReactNode {
   const { memberId } = route.params;
   const { t } = useTranslation();
-  const openTab = useTabNavigation();
   const records = useRecords();
   const today = useToday();
   const member = useMember(memberId);
@@ -35,30 +30,10 @@ export function MemberTodayScreen({ navigation, route }: ScreenProps<'MemberToda
   );
   if (!member) return <MissingMemberScreen />;
 
-  const linkProps = { isCompact: true, variant: 'tinted' } as const;
   return (
     <ScrollScreen header={<BackHeader title={t('common.today')} />}>
       <MemberBanner overview={getMemberOverview(records, member, today)} />
-      <ButtonRow>
-        <Button
-          {...linkProps}
-          icon={CalendarDays}
-          title={t('calendar.link')}
-          onPress={() => navigation.navigate('Calendar', { memberId })}
-        />
-        <Button
-          {...linkProps}
-          icon={Gift}
-          title={t('collections.wishes')}
-          onPress={() => openTab('Wishes')}
-        />
-        <Button
-          {...linkProps}
-          icon={History}
-          title={t('history.link')}
-          onPress={() => navigation.navigate('History', { memberId })}
-        />
-      </ButtonRow>
+      <MemberLinks memberId={memberId} />
       {member.role === 'child' && <ParentModeBanner />}
       <FolderSections
         groups={groups}

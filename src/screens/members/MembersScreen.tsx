@@ -74,7 +74,7 @@ export function MembersScreen(): ReactNode {
           <GoalProgressCard overview={firstGoal} />
         </SpringPressable>
       )}
-      <Grid minColumnWidth={130} maxColumnCount={4}>
+      <Grid minColumnWidth={120} maxColumnCount={4}>
         {members.map((overview) => (
           <MemberTile key={overview.member.id} {...overview} />
         ))}

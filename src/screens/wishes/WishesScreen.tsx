@@ -51,7 +51,7 @@ export function WishesScreen(): ReactNode {
       <FolderSections
         groups={groups}
         renderItems={(items) => (
-          <Grid minColumnWidth={130} maxColumnCount={4}>
+          <Grid minColumnWidth={120} maxColumnCount={4}>
             {items.map((item) => (
               <WishTile key={item.wish.id} memberId={member.id} {...item} />
             ))}

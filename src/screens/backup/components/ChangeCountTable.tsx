@@ -14,7 +14,7 @@ import {
 } from '../../../domain';
 import { spacing } from '../../../theme';
 
-const COLUMN_WIDTH = 72;
+const COLUMN_WIDTH = 80;
 
 export function ChangeCountTable({ counts }: { counts: MergeCounts }): ReactNode {
   const { t } = useTranslation();

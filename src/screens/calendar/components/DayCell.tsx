@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { SpringPressable } from '../../../components/SpringPressable';
@@ -15,7 +15,8 @@ interface DayCellProps extends CalendarDay {
   onSelect(day: string): void;
 }
 
-const CIRCLE_SIZE = 34;
+const MARKER_SIZE = 36;
+const MAX_MARKER_SIZE = 42;
 
 export const DayCell = memo(function DayCell({
   day,
@@ -29,6 +30,7 @@ export const DayCell = memo(function DayCell({
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { formatDay } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const isFuture = day > today;
   const isFilled = status === 'filled';
@@ -50,14 +52,20 @@ export const DayCell = memo(function DayCell({
         onPress={() => onSelect(day)}
         style={styles.button}
       >
-        {day === today && <View style={styles.todayRing} />}
         <View
           style={[
-            styles.circle,
-            isFilled && fillStyle,
-            status === 'pending' && styles.pendingCircle,
+            styles.marker,
+            { maxWidth: Math.min(MARKER_SIZE * Math.max(1, fontScale), MAX_MARKER_SIZE) },
           ]}
         >
+          {day === today && <View style={styles.todayRing} />}
+          <View
+            style={[
+              styles.circle,
+              isFilled && fillStyle,
+              status === 'pending' && styles.pendingCircle,
+            ]}
+          />
           <AppText
             variant="captionStrong"
             color={isFuture ? 'disabled' : 'text'}
@@ -81,12 +89,12 @@ function createStyles({ colors }: Theme) {
     connector: { position: 'absolute', width: '52%', height: 10 },
     leadingConnector: { right: '50%' },
     trailingConnector: { left: '50%' },
-    circle: { ...centered, width: CIRCLE_SIZE, height: CIRCLE_SIZE, borderRadius: radii.full },
+    marker: { ...centered, width: '84%', aspectRatio: 1 },
+    circle: { position: 'absolute', inset: 0, borderRadius: radii.full },
     pendingCircle: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.warning },
     todayRing: {
       position: 'absolute',
-      width: CIRCLE_SIZE + 8,
-      height: CIRCLE_SIZE + 8,
+      inset: -4,
       borderRadius: radii.full,
       borderWidth: 2,
       borderColor: colors.text,

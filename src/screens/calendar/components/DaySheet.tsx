@@ -13,7 +13,6 @@ import { MissionRow } from '../../../components/activity/MissionRow';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { getColumnStyle, TOAST_CLEARANCE } from '../../../components/layout/contentStyles';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { useLocale } from '../../../contexts/LocaleContext';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
 import { getDayMissionGroups, type Member } from '../../../domain';
@@ -48,7 +47,7 @@ export function DaySheet({ member, day, onClose }: DaySheetProps): ReactNode {
 
   function getHint(): string {
     if (missions.length === 0) return t('calendar.noMissions');
-    if (isParentMode) return t('parentMode.bannerTitle');
+    if (isParentMode) return t('parentMode.bannerMessage');
     return day < today ? t('calendar.backdateHint') : t('calendar.todayHint');
   }
 
@@ -74,17 +73,17 @@ export function DaySheet({ member, day, onClose }: DaySheetProps): ReactNode {
           ]}
         >
           <View style={styles.handle} />
-          <SectionHeader
-            title={formatDay(day, today)}
-            action={
-              <IconButton
-                icon={X}
-                color="text"
-                label={t('common.close')}
-                onPress={() => sheetRef.current?.close()}
-              />
-            }
-          />
+          <View style={styles.header}>
+            <AppText variant="heading" role="heading">
+              {formatDay(day, today)}
+            </AppText>
+            <IconButton
+              icon={X}
+              color="text"
+              label={t('common.close')}
+              onPress={() => sheetRef.current?.close()}
+            />
+          </View>
           <AppText variant="caption" color="secondaryText">
             {getHint()}
           </AppText>
@@ -106,6 +105,7 @@ function createStyles({ colors }: Theme) {
       backgroundColor: colors.background,
     },
     content: { gap: spacing.xs, paddingTop: 10 },
+    header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     handle: {
       alignSelf: 'center',
       width: 40,

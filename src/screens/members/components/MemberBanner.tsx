@@ -10,6 +10,7 @@ import type { MemberOverview } from '../../../domain';
 import { getContrastingColor, getTint, radii, spacing, type Theme } from '../../../theme';
 
 const MIN_NAME_WIDTH = 88;
+const MAX_LARGE_NAME_LENGTH = 6;
 
 export function MemberBanner({ overview }: { overview: MemberOverview }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +25,10 @@ export function MemberBanner({ overview }: { overview: MemberOverview }): ReactN
         <Emoji value={member.emoji} size={38} />
       </View>
       <View accessible style={[styles.text, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
-        <AppText variant="title" numberOfLines={2} adjustsFontSizeToFit style={{ color }}>
+        <AppText
+          variant={member.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+          style={{ color }}
+        >
           {member.name}
         </AppText>
         <AppText variant="bodyStrong" style={{ color }}>

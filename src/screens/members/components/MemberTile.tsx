@@ -71,7 +71,7 @@ function createStyles({ card }: Theme) {
       alignItems: 'center',
       gap: 5,
       paddingVertical: spacing.md,
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: spacing.xxs,
     },
     badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xxs },
   });

@@ -15,6 +15,7 @@ export function ParentModeBanner(): ReactNode {
       icon={Lock}
       accent="warning"
       title={t('parentMode.bannerTitle')}
+      message={t('parentMode.bannerMessage')}
       action={{ title: t('parentMode.lock'), onPress: endParentMode }}
     />
   );
