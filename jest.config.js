@@ -6,7 +6,8 @@ const createPlatformProject = (platform) => ({
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.tsx', '**/services/*.test.ts'],
   setupFiles: [...setupFiles, '<rootDir>/test/setup/nativeModules.ts'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup/timers.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/console.ts'],
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

@@ -20,6 +20,8 @@ interface MenuRowProps {
   iconColor?: ColorName;
   title: string;
   subtitle?: string;
+  /** Defaults to the title and the subtitle. */
+  label?: string;
   onPress?(): void;
   /** A control for a row that has no `onPress`. */
   control?: ReactNode;
@@ -39,6 +41,7 @@ export function MenuRow({
   iconColor,
   title,
   subtitle,
+  label = subtitle ? `${title}, ${subtitle}` : title,
   onPress,
   control,
 }: MenuRowProps): ReactNode {
@@ -59,11 +62,7 @@ export function MenuRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <SpringPressable
-      label={subtitle ? `${title}, ${subtitle}` : title}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <SpringPressable label={label} onPress={onPress} style={styles.row}>
       {content}
     </SpringPressable>
   );

@@ -67,7 +67,7 @@ export class RecordWriter {
     await this.moveCorruptValues();
     const generationId =
       this.generationId ?? (await this.switchGeneration(this.records, this.unreadableKeys));
-    if (this.isManifestUncertain) await this.writeManifest(generationId, this.unreadableKeys);
+    await this.restoreManifest();
     if (this.needsCleanup) await this.removeOtherGenerations(generationId);
     return generationId;
   }
@@ -87,7 +87,13 @@ export class RecordWriter {
     const generationId = this.createId();
     this.needsCleanup = true;
     await this.writeGeneration(generationId, records);
-    await this.writeManifest(generationId, unreadableKeys);
+    try {
+      await this.writeManifest(generationId, unreadableKeys);
+    } catch (error) {
+      // Even if this write fails too, it replaces the value that iOS keeps in memory.
+      await this.restoreManifest().catch(logError);
+      throw error;
+    }
 
     this.generationId = generationId;
     this.records = records;
@@ -118,6 +124,13 @@ export class RecordWriter {
     this.isManifestUncertain = true;
     await this.client.writeValue(MANIFEST_KEY, JSON.stringify(manifest));
     this.isManifestUncertain = false;
+  }
+
+  /** After a failed manifest write, names the current generation again. */
+  private async restoreManifest(): Promise<void> {
+    if (this.isManifestUncertain && this.generationId) {
+      await this.writeManifest(this.generationId, this.unreadableKeys);
+    }
   }
 
   /** A failure costs only space, until the next launch tries again. */

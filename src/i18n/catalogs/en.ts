@@ -525,5 +525,5 @@ export const en = {
   },
 };
 
-/** Every language has these keys. French and Spanish also have a plural form for whole millions. */
-export type Catalog = typeof en & { common: { points_many?: string } };
+/** Each language has this type, so a missing key fails the type check. */
+export type Catalog = typeof en;

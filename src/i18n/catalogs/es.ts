@@ -17,7 +17,6 @@ export const es: Catalog = {
     todayAt: 'hoy, {{time}}',
     dateAt: 'el {{date}}, {{time}}',
     points_one: '{{count, number}} punto',
-    points_many: '{{count, number}} de puntos',
     points_other: '{{count, number}} puntos',
     days_one: '{{count, number}} día',
     days_other: '{{count, number}} días',

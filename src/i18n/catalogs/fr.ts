@@ -17,7 +17,6 @@ export const fr: Catalog = {
     todayAt: 'aujourd’hui à {{time}}',
     dateAt: 'le {{date}} à {{time}}',
     points_one: '{{count, number}} point',
-    points_many: '{{count, number}} de points',
     points_other: '{{count, number}} points',
     days_one: '{{count, number}} jour',
     days_other: '{{count, number}} jours',

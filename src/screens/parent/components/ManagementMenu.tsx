@@ -27,6 +27,8 @@ export const ManagementMenu = memo(function ManagementMenu(): ReactNode {
           key={routeName}
           icon={icon}
           title={t(titleKey)}
+          // Distinct from the tab that has the same title.
+          label={`${t('queue.manage')}: ${t(titleKey)}`}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}
