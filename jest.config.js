@@ -8,7 +8,13 @@ const createPlatformProject = (platform) => ({
   setupFiles: [...setupFiles, '<rootDir>/test/setup/nativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/console.ts'],
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
+  // The preset's list plus @gorhom, whose scroll handlers need the worklets Babel plugin.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom))',
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
   moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     '^react-native-draggable-flatlist$':

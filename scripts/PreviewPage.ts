@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-core';
+import type { Browser, BrowserContextOptions, FileChooser, Locator, Page } from 'playwright-core';
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -95,12 +95,12 @@ export class PreviewPage {
     for (const label of [...code, submitLabel]) await this.pressControl(label);
   }
 
-  /** Presses `buttonName` and picks `filePath` in the file picker that it opens. */
-  async pickFile(buttonName: string, filePath: string): Promise<void> {
+  /** Presses `buttonName` and picks `file` in the file picker that it opens. */
+  async pickFile(buttonName: string, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       this.pressControl(buttonName),
     ]);
-    await chooser.setFiles(filePath);
+    await chooser.setFiles(file);
   }
 }

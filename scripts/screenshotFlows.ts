@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 import path from 'node:path';
 
 import { DEMO_PARENT_CODE } from '../dev/demoServices';
@@ -11,6 +11,10 @@ export interface FlowContext {
 }
 
 const OTHER_DEVICE_BACKUP = path.join(__dirname, '..', 'test', 'fixtures', 'phone-b.json');
+
+function getMenuLabel(t: TFunction, titleKey: ParseKeys): string {
+  return `${t('queue.manage')}: ${t(titleKey)}`;
+}
 
 /** Opens the screen behind `buttonName`, captures it, runs `onScreen` there, then goes back. */
 async function visitScreen(
@@ -44,19 +48,24 @@ export async function captureFirstLaunch(context: FlowContext): Promise<void> {
   await captureScreen('goals-empty');
   await app.openTab(t('tabs.parents'));
   await captureScreen('parents-empty');
-  await visitScreen(context, t('collections.folders'), 'folder-list-empty');
-  await visitScreen(context, t('collections.missions'), 'mission-list-empty', async () => {
-    await app.pressControl(t('missions.new'));
-    await app.pressControl(t('forms.changeEmoji', { emoji: '⭐' }));
-    await app.pressControl(t('common.save'));
-    await captureScreen('mission-editor-error');
-    await app.enterText(
-      t('forms.title'),
-      'Put every single building block back in its box before bed!!',
-    );
-    await app.pressControl(t('common.save'));
-    await captureScreen('mission-list-long-title');
-  });
+  await visitScreen(context, getMenuLabel(t, 'collections.folders'), 'folder-list-empty');
+  await visitScreen(
+    context,
+    getMenuLabel(t, 'collections.missions'),
+    'mission-list-empty',
+    async () => {
+      await app.pressControl(t('missions.new'));
+      await app.pressControl(t('forms.changeEmoji', { emoji: '⭐' }));
+      await app.pressControl(t('common.save'));
+      await captureScreen('mission-editor-error');
+      await app.enterText(
+        t('forms.title'),
+        'Put every single building block back in its box before bed!!',
+      );
+      await app.pressControl(t('common.save'));
+      await captureScreen('mission-list-long-title');
+    },
+  );
   await app.openTab(t('collections.members'));
   await app.pressControl(/^Maximilian/);
   await app.pressControl(/Put every single/);
@@ -87,17 +96,17 @@ async function captureEditors(context: FlowContext): Promise<void> {
   const visitEditor = (title: string, screenName: string): Promise<void> =>
     visitScreen(context, t('common.editItem', { title }), screenName);
 
-  await visitScreen(context, t('collections.missions'), 'mission-list', async () => {
+  await visitScreen(context, getMenuLabel(t, 'collections.missions'), 'mission-list', async () => {
     await visitEditor('Feed the cat', 'mission-editor');
     await visitScreen(context, t('templates.title'), 'ideas');
   });
-  await visitScreen(context, t('collections.wishes'), 'wish-list', () =>
+  await visitScreen(context, getMenuLabel(t, 'collections.wishes'), 'wish-list', () =>
     visitEditor('Ice cream', 'wish-editor'),
   );
-  await visitScreen(context, t('collections.folders'), 'folder-list', () =>
+  await visitScreen(context, getMenuLabel(t, 'collections.folders'), 'folder-list', () =>
     visitEditor('Morning', 'folder-editor'),
   );
-  await visitScreen(context, t('collections.members'), 'member-list', () =>
+  await visitScreen(context, getMenuLabel(t, 'collections.members'), 'member-list', () =>
     visitEditor('Mia', 'member-editor'),
   );
   await app.openTab(t('collections.goals'));
@@ -114,7 +123,7 @@ async function captureEditors(context: FlowContext): Promise<void> {
 
 async function captureSettings(context: FlowContext): Promise<void> {
   const { app, t, captureScreen } = context;
-  await visitScreen(context, t('settings.link'), 'settings', async () => {
+  await visitScreen(context, getMenuLabel(t, 'settings.link'), 'settings', async () => {
     await visitScreen(context, t('code.change'), 'change-code');
     await visitScreen(context, new RegExp(`^${t('data.title')},`), 'data', async () => {
       await app.pickFile(t('import.title'), OTHER_DEVICE_BACKUP);

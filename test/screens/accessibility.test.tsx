@@ -13,6 +13,8 @@ function expectLabelledControls() {
     (node) =>
       typeof node.type === 'string' &&
       (node.props.onClick ?? node.props.onChangeText ?? node.props.onChange) &&
+      // A drag handle's inner pressable is represented by its labelled parent.
+      node.props.accessible !== false &&
       !isHiddenFromAccessibility(node),
   ).map(({ props }) => ({
     role: props.onChangeText ? 'textbox' : (props.role ?? props.accessibilityRole),

@@ -26,9 +26,12 @@ interface DaySheetProps {
   onClose(): void;
 }
 
+// By default these views hide their children from screen readers, under an English label.
+const NOT_ACCESSIBLE = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop {...props} {...NOT_ACCESSIBLE} appearsOnIndex={0} disappearsOnIndex={-1} />
   );
 }
 
@@ -55,7 +58,7 @@ export function DaySheet({ member, day, onClose }: DaySheetProps): ReactNode {
     // The default handle and background have English-only accessibility labels.
     <BottomSheet
       ref={sheetRef}
-      accessible={false}
+      {...NOT_ACCESSIBLE}
       enablePanDownToClose
       topInset={insets.top + spacing.xxl}
       backdropComponent={Backdrop}
