@@ -40,6 +40,13 @@ function createIntegerField({ min, max }: Range): v.GenericSchema<number> {
   );
 }
 
+/** One check instead of a pipe: a ten-year import validates 360,000 of these. */
+function createDateField(pattern: RegExp): v.GenericSchema<string> {
+  return v.custom(
+    (value) => typeof value === 'string' && pattern.test(value) && startsWithExistingDay(value),
+  );
+}
+
 /** Accepts a missing key or `null`, and reads both as `undefined`. */
 export function createOptionalField(
   field: v.GenericSchema<string>,
@@ -65,14 +72,7 @@ export const weekdayField = createIntegerField({ min: 1, max: 7 });
 export const sortIndexField = v.pipe(v.number(), v.safeInteger());
 export const timeOfDayField = v.pipe(v.string(), v.regex(new RegExp(`^${TIME_SOURCE}$`)));
 
-export const dayField = v.pipe(
-  v.string(),
-  v.regex(new RegExp(`^${DAY_SOURCE}$`)),
-  v.check(startsWithExistingDay),
-);
-
-export const timestampField = v.pipe(
-  v.string(),
-  v.regex(new RegExp(`^${DAY_SOURCE}T${TIME_SOURCE}${SECONDS_SOURCE}${OFFSET_SOURCE}$`)),
-  v.check(startsWithExistingDay),
+export const dayField = createDateField(new RegExp(`^${DAY_SOURCE}$`));
+export const timestampField = createDateField(
+  new RegExp(`^${DAY_SOURCE}T${TIME_SOURCE}${SECONDS_SOURCE}${OFFSET_SOURCE}$`),
 );

@@ -43,7 +43,8 @@ export function compareRevisions<T extends Revision>(left: T, right: T): number 
 /** Returns the next revision, or `record` itself when `changes` alter nothing. */
 export function reviseRecord<T extends Revision>(record: T, changes: Partial<T>, nowMs: number): T {
   const revised = { ...record, ...changes };
-  if (serializeCanonically(revised) === serializeCanonically(record)) return record;
+  // The spread keeps the key order, so equal content serializes equally.
+  if (JSON.stringify(revised) === JSON.stringify(record)) return record;
   // The new revision must outrank the previous one even if that came from a clock set ahead.
   const updatedAtMs = Math.max(nowMs, Date.parse(record.updatedAt) + 1);
   return { ...revised, updatedAt: formatUtcTimestamp(updatedAtMs) };

@@ -20,8 +20,11 @@ export function sumBy<T>(items: readonly T[], getValue: (item: T) => number): nu
 }
 
 /** Keeps the order of `items`, between groups and within each. */
-export function groupByKey<T, Key>(items: readonly T[], getKey: (item: T) => Key): Map<Key, T[]> {
-  const groups = new Map<Key, T[]>();
+export function groupByKey<T, Key>(
+  items: readonly T[],
+  getKey: (item: T) => Key,
+): Map<Key, [T, ...T[]]> {
+  const groups = new Map<Key, [T, ...T[]]>();
   for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);

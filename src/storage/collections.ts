@@ -24,8 +24,9 @@ export function getChangedCollections(
     )) {
       const previousPartitions = previous?.[name][memberId];
       if (partitions === previousPartitions) continue;
-      for (const [month, partition] of Object.entries(partitions)) {
-        if (partition === previousPartitions?.[month]) continue;
+      for (const month in partitions) {
+        const partition = partitions[month];
+        if (!partition || partition === previousPartitions?.[month]) continue;
         collections.set(`${name}/${memberId}/${month}`, partition);
       }
     }

@@ -44,11 +44,17 @@ export function createActivitySlice({
     dismissMilestone: () => set({ milestone: undefined }),
 
     createCompletion(memberId, missionId, day) {
-      get().refreshTime();
-      const { records: previousRecords, today, runCommand, showToast } = get();
-      const key = { memberId, missionId, day: day ?? today };
-      if (!runCommand((records, context) => domain.createCompletion(records, context, key))) return;
+      const { records: previousRecords, runCommand, showToast } = get();
+      const isCreated = runCommand((records, context) =>
+        domain.createCompletion(records, context, {
+          memberId,
+          missionId,
+          day: day ?? domain.getLocalDay(context.now),
+        }),
+      );
+      if (!isCreated) return;
 
+      const key = { memberId, missionId, day: day ?? get().today };
       const isPending = domain.findCompletion(get().records, key)?.status === 'pending';
       const title = domain.findById(get().records.missions, missionId)?.title ?? '';
       feedback.playHaptic('success');

@@ -50,7 +50,7 @@ export function createPersistenceSlice({
 
   async function saveRecords(): Promise<void> {
     const { hasFailed } = await reportFailure(repository.saveRecords(get().records));
-    set({ hasUnsavedRecords: hasFailed });
+    if (hasFailed !== get().hasUnsavedRecords) set({ hasUnsavedRecords: hasFailed });
   }
 
   return {

@@ -6,6 +6,7 @@ import { findLiveById } from '../queries/lookups';
 import { type FamilyRecords, setCollection } from '../records';
 import { reviseMatching } from '../revisions';
 import type { Completion, Mission } from '../schemas';
+import { groupByKey } from '../utils';
 import { appendRecord } from './collections';
 import { type CommandContext, createRevision } from './context';
 
@@ -87,10 +88,12 @@ export function decideCompletions(
 ): FamilyRecords {
   const changes = { status, decidedAt: formatUtcTimestamp(context.now.epochMs) };
   let result = records;
-  for (const key of keys) {
+  // Grouped, so that approving a whole day scans each member's partition once.
+  for (const dayKeys of groupByKey(keys, ({ memberId, day }) => `${memberId}/${day}`).values()) {
+    const [firstKey] = dayKeys;
     const needsChange = (completion: Completion): boolean =>
-      completion.status !== status && matchesKey(completion, key);
-    result = updateCompletions(result, key, (partition) =>
+      completion.status !== status && dayKeys.some((key) => matchesKey(completion, key));
+    result = updateCompletions(result, firstKey, (partition) =>
       reviseMatching(partition, needsChange, changes, context.now.epochMs),
     );
   }

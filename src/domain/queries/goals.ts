@@ -1,11 +1,10 @@
-import { getMonth, getTimestampDay } from '../dates';
-import { getMemberPartitions } from '../partitions';
+import { getTimestampDay } from '../dates';
 import type { FamilyRecords } from '../records';
 import { compareInstants } from '../revisions';
 import type { Goal } from '../schemas';
-import { compareStrings, sumBy } from '../utils';
+import { compareStrings, memoizeByReference, sumBy } from '../utils';
 import { findById } from './lookups';
-import { findDaySummary, getMonthSummary } from './summaries';
+import { findDaySummary, getCompletionSummary, type MonthSummary } from './summaries';
 
 export interface GoalProgress {
   points: number;
@@ -18,6 +17,8 @@ export interface GoalOverview extends GoalProgress {
   todayPoints: number;
 }
 
+const MAX_DAY = '9999-12-31';
+
 /** Includes deleted members, whose validated points stay in goals. */
 function getContributorIds(records: FamilyRecords, goal: Goal): string[] {
   return Object.keys(records.completions).filter(
@@ -25,28 +26,33 @@ function getContributorIds(records: FamilyRecords, goal: Goal): string[] {
   );
 }
 
-function createDayPredicate({ startedAt, doneAt }: Goal): (day: string) => boolean {
-  const firstDay = getTimestampDay(startedAt);
-  const lastDay = doneAt && getTimestampDay(doneAt);
-  return (day) => day >= firstDay && (!lastDay || day <= lastDay);
+/** Both days are included. */
+function getDayRange({ startedAt, doneAt }: Goal): { firstDay: string; lastDay: string } {
+  return {
+    firstDay: getTimestampDay(startedAt),
+    lastDay: doneAt ? getTimestampDay(doneAt) : MAX_DAY,
+  };
 }
 
-export function getGoalProgress(records: FamilyRecords, goal: Goal): GoalProgress {
-  const includesDay = createDayPredicate(goal);
-  const firstMonth = getMonth(goal.startedAt);
-  const lastMonth = goal.doneAt && getMonth(goal.doneAt);
-
-  function getMonthPoints(memberId: string, month: string): number {
-    if (month < firstMonth || (lastMonth && month > lastMonth)) return 0;
-    const summary = getMonthSummary(records, memberId, month);
-    if (month !== firstMonth && month !== lastMonth) return summary.points;
-    return sumBy(summary.days, ({ day, points }) => (includesDay(day) ? points : 0));
-  }
-
-  const points = sumBy(getContributorIds(records, goal), (memberId) => {
-    const months = Object.keys(getMemberPartitions(records.completions, memberId));
-    return sumBy(months, (month) => getMonthPoints(memberId, month));
+function sumGoalPoints(goal: Goal, months: readonly MonthSummary[]): number {
+  const { firstDay, lastDay } = getDayRange(goal);
+  return sumBy(months, (month) => {
+    if (month.lastDay < firstDay || month.firstDay > lastDay) return 0;
+    if (month.firstDay >= firstDay && month.lastDay <= lastDay) return month.points;
+    return sumBy(month.days, ({ day, points }) => (day >= firstDay && day <= lastDay ? points : 0));
   });
+}
+
+// Cached by goal and then by one member's months, so a change recomputes one member's share.
+const getContributionCounter = memoizeByReference((goal: Goal) =>
+  memoizeByReference((months: readonly MonthSummary[]) => sumGoalPoints(goal, months)),
+);
+
+export function getGoalProgress(records: FamilyRecords, goal: Goal): GoalProgress {
+  const countContribution = getContributionCounter(goal);
+  const points = sumBy(getContributorIds(records, goal), (memberId) =>
+    countContribution(getCompletionSummary(records, memberId).months),
+  );
   return {
     points,
     percent: Math.min(100, Math.floor((points * 100) / goal.target)),
@@ -55,8 +61,8 @@ export function getGoalProgress(records: FamilyRecords, goal: Goal): GoalProgres
 }
 
 function getGoalDayPoints(records: FamilyRecords, goal: Goal, day: string): number {
-  const includesDay = createDayPredicate(goal);
-  if (!includesDay(day)) return 0;
+  const { firstDay, lastDay } = getDayRange(goal);
+  if (day < firstDay || day > lastDay) return 0;
   return sumBy(
     getContributorIds(records, goal),
     (memberId) => findDaySummary(records, memberId, day)?.points ?? 0,

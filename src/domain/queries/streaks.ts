@@ -14,19 +14,25 @@ interface DayInterval {
   end: number;
 }
 
+/** Appends the days `start` to `end`, extending the last interval when they are adjacent to it. */
+function appendInterval(intervals: DayInterval[], start: number, end: number): void {
+  const last = intervals[intervals.length - 1];
+  if (last?.end === start - 1) last.end = end;
+  else intervals.push({ start, end });
+}
+
+const getMonthIntervals = memoizeByReference((days: readonly DaySummary[]) => {
+  const intervals: DayInterval[] = [];
+  for (const { dayNumber, points } of days) {
+    if (points > 0) appendInterval(intervals, dayNumber, dayNumber);
+  }
+  return intervals;
+});
+
 const getFilledIntervals = memoizeByReference((months: readonly { days: DaySummary[] }[]) => {
   const intervals: DayInterval[] = [];
-  let current: DayInterval | undefined;
   for (const { days } of months) {
-    for (const { dayNumber, points } of days) {
-      if (points === 0) continue;
-      if (current?.end === dayNumber - 1) {
-        current.end = dayNumber;
-      } else {
-        current = { start: dayNumber, end: dayNumber };
-        intervals.push(current);
-      }
-    }
+    for (const { start, end } of getMonthIntervals(days)) appendInterval(intervals, start, end);
   }
   return intervals;
 });

@@ -16,9 +16,12 @@ export interface DaySummary {
   points: number;
 }
 
-interface MonthSummary {
+export interface MonthSummary {
   /** In chronological order. */
   days: DaySummary[];
+  /** The bounds of `days`, or empty strings when it is empty. */
+  firstDay: string;
+  lastDay: string;
   points: number;
   pending: Completion[];
 }
@@ -71,7 +74,13 @@ const summarizeMonth = memoizeByReference((partition: readonly Completion[]): Mo
     days.push({ day, dayNumber: getDayNumber(day), completions, points });
   });
   days.sort((left, right) => left.dayNumber - right.dayNumber);
-  return { days, points: sumBy(days, ({ points }) => points), pending };
+  return {
+    days,
+    firstDay: days[0]?.day ?? '',
+    lastDay: days.at(-1)?.day ?? '',
+    points: sumBy(days, ({ points }) => points),
+    pending,
+  };
 });
 
 const summarizeCompletions = memoizeByReference(

@@ -21,7 +21,7 @@ export function TemplatesScreen({ navigation, route }: ScreenProps<'Templates'>)
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const templates = useMemo(() => localizeTemplates(t, kind), [t, kind]);
   const groups = [...groupByKey(templates, ({ folder }) => folder.id).values()].map((items) => ({
-    folder: items[0]?.folder,
+    folder: items[0].folder,
     items,
   }));
   const selection = templates.filter(
