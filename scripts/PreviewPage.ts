@@ -48,11 +48,16 @@ async function serveStaticBuild(page: Page, fontScale: number): Promise<void> {
 /** Drives the browser preview through roles and labels, for browser tests and screenshots. */
 export class PreviewPage {
   readonly errors: Error[] = [];
+  /** The answer to each confirmation dialog. */
+  isConfirming = true;
 
-  private constructor(readonly page: Page) {
+  private constructor(
+    readonly page: Page,
+    private readonly fontScale: number,
+  ) {
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     page.on('pageerror', (error) => this.errors.push(error));
-    page.on('dialog', (dialog) => void dialog.accept());
+    page.on('dialog', (dialog) => (this.isConfirming ? dialog.accept() : dialog.dismiss()));
   }
 
   /** Opens the app with empty storage, on a phone-sized screen, at `START_TIME` in Paris. */
@@ -64,14 +69,23 @@ export class PreviewPage {
       timezoneId: 'Europe/Paris',
       ...contextOptions,
     });
-    const preview = new PreviewPage(page);
+    const preview = new PreviewPage(page, fontScale);
     await page.clock.setSystemTime(START_TIME);
     if (!serverUrl) await serveStaticBuild(page, fontScale);
     // A dev server bundles the app during the first request.
     await page.goto(`${serverUrl ?? STATIC_URL}/${query}`, { timeout: 10 * ACTION_TIMEOUT_MS });
-    await page.getByRole('heading').first().waitFor();
-    if (fontScale !== 1) await page.evaluate(scaleStyleSheetFonts, fontScale);
+    await preview.waitUntilRendered();
     return preview;
+  }
+
+  async reloadApp(): Promise<void> {
+    await this.page.reload();
+    await this.waitUntilRendered();
+  }
+
+  private async waitUntilRendered(): Promise<void> {
+    await this.page.getByRole('heading').first().waitFor();
+    if (this.fontScale !== 1) await this.page.evaluate(scaleStyleSheetFonts, this.fontScale);
   }
 
   getControl(name: string | RegExp, role: Role = 'button'): Locator {

@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Browser } from 'playwright-core';
 
 import { createI18n } from '../src/i18n/createI18n';
+import { captureFailures } from './failureFlow';
 import { launchChromium } from './launchChromium';
 import { type PreviewOptions, PreviewPage } from './PreviewPage';
 import { captureDemoFamily, captureFirstLaunch } from './screenshotFlows';
@@ -23,6 +24,7 @@ const VARIANTS: Record<string, PreviewOptions> = {
 const FLOWS = [
   { query: '', runFlow: captureFirstLaunch },
   { query: '?demo', runFlow: captureDemoFamily },
+  { query: '?demo', runFlow: captureFailures },
 ];
 const README_SCREEN_NAMES = ['members', 'today', 'calendar', 'goals', 'parents'];
 const PROJECT_ROOT = path.join(__dirname, '..');

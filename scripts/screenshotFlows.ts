@@ -12,7 +12,7 @@ export interface FlowContext {
 
 const OTHER_DEVICE_BACKUP = path.join(__dirname, '..', 'test', 'fixtures', 'phone-b.json');
 
-function getMenuLabel(t: TFunction, titleKey: ParseKeys): string {
+export function getMenuLabel(t: TFunction, titleKey: ParseKeys): string {
   return `${t('queue.manage')}: ${t(titleKey)}`;
 }
 

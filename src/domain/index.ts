@@ -31,7 +31,7 @@ export * from './queries/overviews';
 export * from './queries/pendingItems';
 export * from './queries/streaks';
 export * from './records';
-export { compareRevisions, type Revision } from './revisions';
+export type { Revision } from './revisions';
 export type { Completion, Folder, Goal, Member, Mission, Redemption, Wish } from './schemas';
 export * from './settings';
 export * from './templates';

@@ -41,7 +41,7 @@ export function compareRevisions<T extends Revision>(left: T, right: T): number 
 }
 
 /** Returns the next revision, or `record` itself when `changes` alter nothing. */
-export function reviseRecord<T extends Revision>(record: T, changes: Partial<T>, nowMs: number): T {
+function reviseRecord<T extends Revision>(record: T, changes: Partial<T>, nowMs: number): T {
   const revised = { ...record, ...changes };
   // The spread keeps the key order, so equal content serializes equally.
   if (JSON.stringify(revised) === JSON.stringify(record)) return record;

@@ -83,6 +83,9 @@ export function createActivitySlice({
 
     createExtraMission(memberId, fields) {
       const previousRecords = get().records;
+      if (!domain.canAddExtraMission(previousRecords)) {
+        get().showToast({ kind: 'error', cause: 'extraMissionLimit' });
+      }
       const isCreated = get().runParentCommand((records, context) =>
         domain.createExtraMission(records, context, memberId, fields),
       );

@@ -33,7 +33,8 @@ export type ToastMessage =
         | 'exportFailed'
         | 'writeFailed'
         | 'resetFailed'
-        | 'reminderFailed';
+        | 'reminderFailed'
+        | 'extraMissionLimit';
     }
   | { kind: 'invalidBackup'; cause: BackupError };
 

@@ -47,7 +47,7 @@ describe('npm run dev', () => {
     await app.openTab('Parents');
     await app.pressControl('Approve Ice cream for Léo');
 
-    await app.page.reload();
+    await app.reloadApp();
     await assertVisible(app, 'Zoo, 40 of 100');
     await app.pressControl('Léo, 10 points, streak 1, All done today');
     await app.pressControl('History');

@@ -28,7 +28,7 @@ async function dragMission(app: PreviewPage, title: string, targetTitle: string)
 }
 
 async function listMissionsAfterReload(app: PreviewPage) {
-  await app.page.reload();
+  await app.reloadApp();
   await app.pressControl(/^Mia,/);
   await assertVisible(app, 'Tick Feed the cat');
   const titles = /^(Morning|After school|No folder|Brush teeth|Make the bed|Feed the cat)$/;
@@ -62,5 +62,13 @@ describe('gestures', () => {
     for (const name of [/^Léo,/, 'Calendar', 'Thursday 7 January', 'Tick Homework', 'Close'])
       await app.pressControl(name);
     await assertVisible(app, 'Thursday 7 January, waiting for a parent');
+  });
+
+  it('scenario 6: a double tap at the bottom of the screen does not land on Undo', async () => {
+    const app = await openApp({ query: '?demo', viewport: { width: 390, height: 668 } });
+    await app.pressControl(/^Léo,/);
+    await app.getControl('Tick Set the table').dblclick({ delay: 50 });
+    await assertVisible(app, 'Undo');
+    await assertVisible(app, 'Set the table: waiting for a parent');
   });
 });

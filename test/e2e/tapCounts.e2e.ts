@@ -66,7 +66,7 @@ describe('tap counts', () => {
     });
     await app.pressControl('Merge');
     await app.getControl('Parents, 15 waiting', 'tab').waitFor();
-    await app.page.reload();
+    await app.reloadApp();
 
     const tapCount = await countTaps(app, async () => {
       await app.openTab('Parents');

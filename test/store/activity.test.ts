@@ -1,5 +1,5 @@
 import { findCompletion, flattenRecords, getBalance } from '../../src/domain';
-import { buildCompletion, buildRedemption, TODAY } from '../builders';
+import { buildCompletion, buildMission, buildRedemption, TODAY } from '../builders';
 import {
   buildEarlierPoints,
   buildFamily,
@@ -117,4 +117,16 @@ it('accepts a second request for a wish once the undo toast has expired', async 
   store.services.clock.advanceBy(5000);
   store.state.createRedemption(leo.id, iceCream.id);
   expect(getBalance(store.state.records, leo.id)).toBe(40);
+});
+
+it('refuses an extra mission beyond 5,000 stored missions, and says why', async () => {
+  const missions = Array.from({ length: 4999 }, () =>
+    buildMission({ title: 'é'.repeat(60), memberIds: [leo.id], deleted: true }),
+  );
+  const store = await startParentStore(buildFamily({ missions }));
+  const fields = { title: 'Helped Grandma', emoji: '💛', points: 5 };
+  store.state.createExtraMission(leo.id, fields);
+  store.state.createExtraMission(leo.id, fields);
+  expect(store.state.toast?.message).toEqual({ kind: 'error', cause: 'extraMissionLimit' });
+  expect((await restartStore(store)).state.records.missions).toHaveLength(5000);
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { type ColorName, darkColors, lightColors, memberColors } from '../../src/theme/colors';
 import { getContrastingColor, getContrastRatio } from '../../src/theme/contrast';

@@ -12,8 +12,13 @@ import { getColumnStyle } from '../layout/contentStyles';
 import { SpringPressable } from '../SpringPressable';
 import { formatToast } from './formatToast';
 
-/** Shows the store's toast at the bottom of its parent view. */
-export function ToastView({ bottomInset = 0 }: { bottomInset?: number }): ReactNode {
+interface ToastViewProps {
+  edge?: 'top' | 'bottom';
+  inset?: number;
+}
+
+/** Shows the store's toast at `edge` of its parent view. */
+export function ToastView({ edge = 'bottom', inset = 0 }: ToastViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { dismissToast, undoLastAction } = useActions();
@@ -22,7 +27,7 @@ export function ToastView({ bottomInset = 0 }: { bottomInset?: number }): ReactN
 
   const { title, detail } = formatToast(t, toast.message);
   return (
-    <View style={[getColumnStyle('form'), styles.container, { bottom: bottomInset + spacing.sm }]}>
+    <View style={[getColumnStyle('form'), styles.container, { [edge]: inset + spacing.sm }]}>
       <View style={styles.toast}>
         <View accessible role="alert" style={styles.text}>
           {detail === undefined ? (

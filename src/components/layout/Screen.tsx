@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThemedStyles } from '../../contexts/ThemeContext';
 import { spacing, type Theme } from '../../theme';
+import { ToastArea } from '../feedback/ToastArea';
 import { ToastView } from '../feedback/ToastView';
 import { UnsavedChangesBanner } from '../feedback/UnsavedChangesBanner';
 import { type ContentWidth, getColumnStyle, getContentStyle } from './contentStyles';
@@ -49,14 +50,11 @@ export function Screen({
           {header}
           <UnsavedChangesBanner />
         </View>
-        <View style={styles.fill}>
-          {children}
-          {isFocused && !overlay && <ToastView />}
-        </View>
+        <ToastArea showsToast={isFocused && !overlay}>{children}</ToastArea>
         {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
       </View>
       {overlay}
-      {isFocused && overlay && <ToastView bottomInset={bottomInset} />}
+      {isFocused && overlay && <ToastView inset={bottomInset} />}
     </KeyboardAvoidingView>
   );
 }

@@ -12,6 +12,8 @@ import { type CommandContext, createRevision } from './context';
 
 export type CompletionDecision = Exclude<Completion['status'], 'pending'>;
 
+const MAX_MISSION_COUNT_FOR_EXTRAS = 5000;
+
 function updateCompletions(
   records: FamilyRecords,
   { memberId, day }: CompletionKey,
@@ -100,6 +102,11 @@ export function decideCompletions(
   return result;
 }
 
+/** All missions share one storage value. This leaves room in it for ordinary missions. */
+export function canAddExtraMission(records: FamilyRecords): boolean {
+  return records.missions.length < MAX_MISSION_COUNT_FOR_EXTRAS;
+}
+
 /** The mission is created deleted, so only the day of its completion lists it. */
 export function createExtraMission(
   records: FamilyRecords,
@@ -107,7 +114,7 @@ export function createExtraMission(
   memberId: string,
   fields: ExtraMissionFields,
 ): FamilyRecords {
-  if (!findLiveById(records.members, memberId)) return records;
+  if (!findLiveById(records.members, memberId) || !canAddExtraMission(records)) return records;
   const day = getLocalDay(context.now);
   const mission: Mission = {
     ...createRevision(context),

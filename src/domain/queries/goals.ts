@@ -6,7 +6,7 @@ import { compareStrings, memoizeByReference, sumBy } from '../utils';
 import { findById } from './lookups';
 import { findDaySummary, getCompletionSummary, type MonthSummary } from './summaries';
 
-export interface GoalProgress {
+interface GoalProgress {
   points: number;
   percent: number;
   isReached: boolean;

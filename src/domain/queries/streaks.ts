@@ -3,7 +3,7 @@ import type { FamilyRecords } from '../records';
 import { memoizeByReference } from '../utils';
 import { type DaySummary, getCompletionSummary } from './summaries';
 
-export interface Streaks {
+interface Streaks {
   currentStreakDays: number;
   bestStreakDays: number;
 }

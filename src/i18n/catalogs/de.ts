@@ -452,6 +452,10 @@ export const de: Catalog = {
       title: 'Das Zurücksetzen wurde nicht beendet.',
       detail: 'Gib Speicher frei und versuch es nochmal.',
     },
+    extraMissionLimit: {
+      title: 'Für weitere Extra-Missionen ist kein Platz.',
+      detail: 'Leg stattdessen eine normale Mission an.',
+    },
     reminderFailed: {
       title: 'Die Erinnerung ließ sich nicht stellen.',
       detail: 'Schalte sie aus und wieder ein.',

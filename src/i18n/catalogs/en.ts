@@ -440,6 +440,10 @@ export const en = {
       detail: 'Nothing was changed. Free some space and try again.',
     },
     resetFailed: { title: 'The reset didn’t finish.', detail: 'Free some space and try again.' },
+    extraMissionLimit: {
+      title: 'There is no room for more extra missions.',
+      detail: 'Create a regular mission for it instead.',
+    },
     reminderFailed: { title: 'The reminder couldn’t be set.', detail: 'Turn it off and on again.' },
   },
   unsaved: {

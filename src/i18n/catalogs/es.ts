@@ -445,6 +445,10 @@ export const es: Catalog = {
       title: 'No se terminó de restablecer.',
       detail: 'Libera espacio y prueba otra vez.',
     },
+    extraMissionLimit: {
+      title: 'No caben más misiones extra.',
+      detail: 'Crea una misión normal en su lugar.',
+    },
     reminderFailed: {
       title: 'No se pudo programar el recordatorio.',
       detail: 'Desactívalo y vuelve a activarlo.',

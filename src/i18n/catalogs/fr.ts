@@ -446,6 +446,10 @@ export const fr: Catalog = {
       title: 'La réinitialisation n’a pas abouti.',
       detail: 'Libérez de l’espace et réessayez.',
     },
+    extraMissionLimit: {
+      title: 'Il n’y a plus de place pour des missions bonus.',
+      detail: 'Créez plutôt une mission ordinaire.',
+    },
     reminderFailed: {
       title: 'Impossible de programmer le rappel.',
       detail: 'Désactivez-le, puis réactivez-le.',
