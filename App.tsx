@@ -9,6 +9,7 @@ import { ErrorBoundary } from './src/components/feedback/ErrorBoundary';
 import { ToastAnnouncer } from './src/components/feedback/ToastAnnouncer';
 import { LaunchGate } from './src/components/LaunchGate';
 import { LocaleProvider } from './src/contexts/LocaleContext';
+import { RecordsProvider } from './src/contexts/RecordsContext';
 import { StoreProvider } from './src/contexts/StoreContext';
 import { ThemeProvider } from './src/contexts/ThemeContext';
 import { NavigationRoot } from './src/navigation/NavigationRoot';
@@ -26,7 +27,9 @@ export function App({ services }: { services: AppServices }): ReactNode {
               <LaunchGate>
                 <BlockingOverlay>
                   <ErrorBoundary fallback={RecoveryScreen}>
-                    <NavigationRoot />
+                    <RecordsProvider>
+                      <NavigationRoot />
+                    </RecordsProvider>
                     <CelebrationOverlay />
                   </ErrorBoundary>
                 </BlockingOverlay>

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+
 import packageJson from './package.json';
 
 const APPLICATION_ID = 'com.wishpebble.app';

@@ -1,6 +1,6 @@
-const { readdirSync } = require('node:fs');
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
 
 // A layer may import only the layers after it.
 const LAYERS = [
@@ -59,6 +59,17 @@ const APIS_MISSING_FROM_HERMES = [
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'coverage']),
   expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['src/**', 'App.tsx', 'index.tsx'],
     rules: {

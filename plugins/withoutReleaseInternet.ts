@@ -1,5 +1,5 @@
-import path from 'node:path';
 import { withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
+import path from 'node:path';
 
 const RELEASE_MANIFEST = {
   manifest: {

@@ -1,9 +1,6 @@
+import { useRecords } from '../contexts/RecordsContext';
 import { useAppState } from '../contexts/StoreContext';
-import { type FamilyRecords, findLiveById, getPendingCount, type Member } from '../domain';
-
-export function useRecords(): FamilyRecords {
-  return useAppState((state) => state.records);
-}
+import { findLiveById, getPendingCount, type Member } from '../domain';
 
 export function useToday(): string {
   return useAppState((state) => state.today);
@@ -19,5 +16,5 @@ export function useMember(memberId: string): Member | undefined {
 }
 
 export function usePendingCount(): number {
-  return useAppState((state) => getPendingCount(state.records));
+  return getPendingCount(useRecords());
 }

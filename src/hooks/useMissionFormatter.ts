@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../contexts/LocaleContext';
+import { useRecords } from '../contexts/RecordsContext';
 import { getMembers, getOrderedWeekdays, type MissionFields } from '../domain';
-import { useRecords } from './storeSelectors';
 
 type MissionSummary = Pick<MissionFields, 'points' | 'audience' | 'memberIds' | 'weekdays'>;
 

@@ -3,6 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
+
 import { runExpo } from '../../scripts/runExpo';
 
 const PLATFORMS = ['android', 'ios'] as const;

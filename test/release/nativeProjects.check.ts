@@ -1,9 +1,10 @@
+import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
-import { AndroidConfig } from 'expo/config-plugins';
+
 import packageLock from '../../package-lock.json';
 import packageJson from '../../package.json';
 import { runExpo } from '../../scripts/runExpo';

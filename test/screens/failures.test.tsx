@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getBalance } from '../../src/domain';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { FakeStorage, type StoragePlatform } from '../fakes/FakeStorage';
 import { buildFamily, sam } from '../sampleFamily';
 import {
   enterCode,
@@ -16,9 +19,6 @@ import {
 import { parseValidBackup } from '../support/records';
 import { openDataScreen } from '../support/screenActions';
 import { createSeededServices, silenceLoggedErrors } from '../support/storeHarness';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { FakeStorage, type StoragePlatform } from '../fakes/FakeStorage';
-import { Platform } from 'react-native';
 
 silenceLoggedErrors();
 

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRecords } from '../../contexts/RecordsContext';
 import { findById, type Folder, getFolders } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 import { useOnChange } from '../../hooks/useOnChange';
 import { Chip, ChipGroup } from '../Chip';
 import { Field } from './Field';

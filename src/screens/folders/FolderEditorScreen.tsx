@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordEditor } from '../../components/forms/RecordEditor';
 import { TextField } from '../../components/forms/TextField';
+import { useRecords } from '../../contexts/RecordsContext';
 import { useActions } from '../../contexts/StoreContext';
 import { findById, folderFormSchema } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 import type { ScreenProps } from '../../navigation/types';
 
 export function FolderEditorScreen({ route }: ScreenProps<'FolderEditor'>): ReactNode {

@@ -11,8 +11,8 @@ import { IconCircle } from '../../components/IconCircle';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ReorderableList } from '../../components/reordering/ReorderableList';
+import { useRecords } from '../../contexts/RecordsContext';
 import { type Folder, getFolders } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 

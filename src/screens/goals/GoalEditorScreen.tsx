@@ -7,6 +7,7 @@ import { NumberField } from '../../components/forms/NumberField';
 import { RecordEditor } from '../../components/forms/RecordEditor';
 import { TextField } from '../../components/forms/TextField';
 import { useLocale } from '../../contexts/LocaleContext';
+import { useRecords } from '../../contexts/RecordsContext';
 import { useActions } from '../../contexts/StoreContext';
 import {
   findById,
@@ -15,7 +16,7 @@ import {
   goalFormSchema,
   TARGET_RANGE,
 } from '../../domain';
-import { useRecords, useToday } from '../../hooks/storeSelectors';
+import { useToday } from '../../hooks/storeSelectors';
 import type { ScreenProps } from '../../navigation/types';
 import { GoalStatusButton } from './components/GoalStatusButton';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { getNewMemberValues, MemberFormFields } from '../../components/forms/MemberFormFields';
 import { RecordEditor } from '../../components/forms/RecordEditor';
+import { useRecords } from '../../contexts/RecordsContext';
 import { useActions } from '../../contexts/StoreContext';
 import { findById, getMembers, memberFormSchema } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 import type { ScreenProps } from '../../navigation/types';
 
 export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>): ReactNode {

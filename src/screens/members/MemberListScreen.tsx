@@ -8,8 +8,8 @@ import { CollectionEmptyState } from '../../components/CollectionEmptyState';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ReorderableList } from '../../components/reordering/ReorderableList';
+import { useRecords } from '../../contexts/RecordsContext';
 import { getMembers, hasItems } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 import type { ScreenProps } from '../../navigation/types';
 import { DeletedMembers } from './components/DeletedMembers';
 

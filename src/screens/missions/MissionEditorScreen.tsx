@@ -6,6 +6,7 @@ import { EmojiTextField } from '../../components/forms/EmojiTextField';
 import { FolderField } from '../../components/forms/FolderField';
 import { NumberField } from '../../components/forms/NumberField';
 import { RecordEditor } from '../../components/forms/RecordEditor';
+import { useRecords } from '../../contexts/RecordsContext';
 import { useActions } from '../../contexts/StoreContext';
 import {
   findById,
@@ -14,7 +15,6 @@ import {
   missionFormSchema,
   POINTS_RANGE,
 } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 import type { ScreenProps } from '../../navigation/types';
 import { AudienceFields } from './components/AudienceFields';
 import { WeekdayField } from './components/WeekdayField';

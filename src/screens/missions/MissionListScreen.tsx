@@ -7,8 +7,8 @@ import { Emoji } from '../../components/Emoji';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ReorderableList } from '../../components/reordering/ReorderableList';
+import { useRecords } from '../../contexts/RecordsContext';
 import { getMissionGroups, hasItems } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 import { useMissionFormatter } from '../../hooks/useMissionFormatter';
 import type { ScreenProps } from '../../navigation/types';
 

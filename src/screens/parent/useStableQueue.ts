@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { useRecords } from '../../contexts/RecordsContext';
 import { getPendingSections, type PendingSection } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 
 interface StableQueue {
   sections: PendingSection[];

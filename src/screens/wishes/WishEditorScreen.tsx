@@ -6,9 +6,9 @@ import { EmojiTextField } from '../../components/forms/EmojiTextField';
 import { FolderField } from '../../components/forms/FolderField';
 import { NumberField } from '../../components/forms/NumberField';
 import { RecordEditor } from '../../components/forms/RecordEditor';
+import { useRecords } from '../../contexts/RecordsContext';
 import { useActions } from '../../contexts/StoreContext';
 import { COST_RANGE, findById, type WishFields, wishFormSchema } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 import type { ScreenProps } from '../../navigation/types';
 
 const NEW_WISH: WishFields = { title: '', emoji: wishEmojis[0], cost: 30, folderId: undefined };

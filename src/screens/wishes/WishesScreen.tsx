@@ -10,9 +10,9 @@ import { Grid } from '../../components/Grid';
 import { RootHeader } from '../../components/layout/Header';
 import { ScrollScreen } from '../../components/layout/Screen';
 import { useLocale } from '../../contexts/LocaleContext';
+import { useRecords } from '../../contexts/RecordsContext';
 import { useAppState } from '../../contexts/StoreContext';
 import { findLiveById, getBalance, getMembers, getWishAvailabilityGroups } from '../../domain';
-import { useRecords } from '../../hooks/storeSelectors';
 import { MemberPicker } from './components/MemberPicker';
 import { WishTile } from './components/WishTile';
 

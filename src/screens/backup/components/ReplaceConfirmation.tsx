@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRecords } from '../../../contexts/RecordsContext';
 import { countLocalOnlyChanges, type FamilyRecords } from '../../../domain';
-import { useRecords } from '../../../hooks/storeSelectors';
 import { TypedConfirmation } from './TypedConfirmation';
 
 interface ReplaceConfirmationProps {

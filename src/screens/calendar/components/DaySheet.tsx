@@ -14,9 +14,10 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { getColumnStyle, TOAST_CLEARANCE } from '../../../components/layout/contentStyles';
 import { useLocale } from '../../../contexts/LocaleContext';
+import { useRecords } from '../../../contexts/RecordsContext';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
 import { getDayMissionGroups, type Member } from '../../../domain';
-import { useIsParentMode, useRecords, useToday } from '../../../hooks/storeSelectors';
+import { useIsParentMode, useToday } from '../../../hooks/storeSelectors';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { radii, spacing, type Theme } from '../../../theme';
 

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { useLocale } from '../../../contexts/LocaleContext';
+import { useRecords } from '../../../contexts/RecordsContext';
 import {
   getCalendarWeeks,
   getMonth,
@@ -15,7 +16,7 @@ import {
   type Member,
   shiftMonth,
 } from '../../../domain';
-import { useRecords, useToday } from '../../../hooks/storeSelectors';
+import { useToday } from '../../../hooks/storeSelectors';
 import { spacing } from '../../../theme';
 import { DayCell } from './DayCell';
 

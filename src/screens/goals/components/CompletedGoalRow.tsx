@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { useLocale } from '../../../contexts/LocaleContext';
-import { useAppState } from '../../../contexts/StoreContext';
+import { useRecords } from '../../../contexts/RecordsContext';
 import { getGoalProgress, getTimestampDay, type Goal } from '../../../domain';
 import { useToday } from '../../../hooks/storeSelectors';
 
@@ -18,7 +18,7 @@ export function CompletedGoalRow({ goal, onEdit }: CompletedGoalRowProps): React
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const today = useToday();
-  const points = useAppState((state) => getGoalProgress(state.records, goal).points);
+  const { points } = getGoalProgress(useRecords(), goal);
   const details = [t(`goals.types.${goal.type}`), t('common.points', { count: points })];
   if (goal.doneAt) details.push(formatDate(getTimestampDay(goal.doneAt), today));
   const subtitle = details.join(' · ');

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { useRecords } from '../../../contexts/RecordsContext';
 import { useActions } from '../../../contexts/StoreContext';
 import { getGoalProgress, type Goal } from '../../../domain';
-import { useRecords } from '../../../hooks/storeSelectors';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 
 /** Completes an active goal or reopens a completed one, then leaves the editor. */

@@ -6,8 +6,8 @@ import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useRecords } from '../../../contexts/RecordsContext';
 import { useActions } from '../../../contexts/StoreContext';
-import { useRecords } from '../../../hooks/storeSelectors';
 import { spacing } from '../../../theme';
 
 export function DeletedMembers(): ReactNode {

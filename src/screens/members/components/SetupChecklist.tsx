@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Menu, MenuRow } from '../../../components/Menu';
+import { useRecords } from '../../../contexts/RecordsContext';
 import { getSetupProgress } from '../../../domain';
-import { useRecords } from '../../../hooks/storeSelectors';
 
 export function SetupChecklist(): ReactNode {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { Field } from '../../../components/forms/Field';
 import { useFormField } from '../../../components/forms/useFormField';
+import { useRecords } from '../../../contexts/RecordsContext';
 import { getMembers, type Mission, toggleItem } from '../../../domain';
-import { useRecords } from '../../../hooks/storeSelectors';
 import { useOnChange } from '../../../hooks/useOnChange';
 
 export function AudienceFields(): ReactNode {

@@ -3,17 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
+import { useRecords } from '../../../contexts/RecordsContext';
 import { useActions, useAppState, useServices } from '../../../contexts/StoreContext';
 import { isBackupOverdue } from '../../../domain';
+import { useToday } from '../../../hooks/storeSelectors';
 
 export function BackupReminder(): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { exportBackup } = useActions();
-  const isOverdue = useAppState(
-    ({ records, settings }) => settings && isBackupOverdue(records, settings, clock.getEpochMs()),
-  );
-  if (!isOverdue) return null;
+  const records = useRecords();
+  const settings = useAppState((state) => state.settings);
+  // Renders again on each new day, when the interval may have elapsed.
+  useToday();
+  if (!settings || !isBackupOverdue(records, settings, clock.getEpochMs())) return null;
 
   return (
     <Notice
