@@ -12,7 +12,7 @@ async function reloadWithValue(
       const key = Object.keys(localStorage).find((candidate) =>
         candidate.endsWith(entry.keySuffix),
       );
-      localStorage.setItem(String(key), entry.value);
+      localStorage[String(key)] = entry.value;
     },
     { keySuffix, value },
   );

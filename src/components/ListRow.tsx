@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useThemedStyles } from '../contexts/ThemeContext';
 import { radii, sizes, spacing, type Theme } from '../theme';
-import { AppText } from './AppText';
+import { RowText } from './RowText';
 import { SpringPressable } from './SpringPressable';
 
 export interface ListRowProps {
@@ -39,14 +39,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="secondaryText">
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <RowText title={title} subtitle={subtitle} />
       {indicator}
     </>
   );
@@ -89,7 +82,6 @@ function createStyles({ card }: Theme) {
       gap: 10,
       paddingVertical: 6,
     },
-    text: { flex: 1 },
     controls: {
       flexDirection: 'row',
       alignItems: 'center',

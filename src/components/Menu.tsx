@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, sizes, spacing } from '../theme';
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { RowText } from './RowText';
 import { SectionHeader } from './SectionHeader';
 import { SpringPressable } from './SpringPressable';
 
@@ -48,14 +48,7 @@ export function MenuRow({
   const content = (
     <>
       <Icon glyph={icon} color={iconColor} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="secondaryText">
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <RowText title={title} subtitle={subtitle} />
       {onPress ? <Icon glyph={ChevronRight} color="secondaryText" size={18} /> : control}
     </>
   );
@@ -78,5 +71,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  text: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export function ToastArea({ showsToast, children }: ToastAreaProps): ReactNode {
       <View ref={contentRef} onStartShouldSetResponderCapture={observeTouch} style={styles.fill}>
         {children}
       </View>
-      {showsToast && <ToastView edge={edge} />}
+      {showsToast && <ToastView undoEdge={edge} />}
     </View>
   );
 }

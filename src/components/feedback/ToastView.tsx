@@ -13,18 +13,20 @@ import { SpringPressable } from '../SpringPressable';
 import { formatToast } from './formatToast';
 
 interface ToastViewProps {
-  edge?: 'top' | 'bottom';
+  /** Where a toast with Undo appears. Any other toast is at the bottom. */
+  undoEdge?: 'top' | 'bottom';
   inset?: number;
 }
 
-/** Shows the store's toast at `edge` of its parent view. */
-export function ToastView({ edge = 'bottom', inset = 0 }: ToastViewProps): ReactNode {
+/** Shows the store's toast over its parent view. */
+export function ToastView({ undoEdge = 'bottom', inset = 0 }: ToastViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { dismissToast, undoLastAction } = useActions();
   const toast = useAppState((state) => state.toast);
   if (!toast) return null;
 
+  const edge = toast.undo ? undoEdge : 'bottom';
   const { title, detail } = formatToast(t, toast.message);
   return (
     <View style={[getColumnStyle('form'), styles.container, { [edge]: inset + spacing.sm }]}>

@@ -29,7 +29,7 @@ export function PendingRow({ item, isDecided, onDecide }: PendingRowProps): Reac
       <IconButton
         icon={X}
         color="danger"
-        fill="dangerTint"
+        fill={isDecided ? 'border' : 'dangerTint'}
         label={t('corrections.rejectLabel', labelValues)}
         isDisabled={isDecided}
         onPress={() => onDecide(false)}
@@ -37,7 +37,7 @@ export function PendingRow({ item, isDecided, onDecide }: PendingRowProps): Reac
       <IconButton
         icon={Check}
         color="onPrimary"
-        fill="success"
+        fill={isDecided ? 'border' : 'success'}
         label={t('corrections.approveLabel', labelValues)}
         isDisabled={isDecided}
         onPress={() => onDecide(true)}

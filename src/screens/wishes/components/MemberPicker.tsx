@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
@@ -14,14 +14,10 @@ interface MemberPickerProps {
   selectedMember: Member;
 }
 
-const OPTION_WIDTH = 70;
-
 /** Wraps instead of scrolling, so that the selected member is always visible. */
 export function MemberPicker({ members, selectedMember }: MemberPickerProps): ReactNode {
   const styles = useThemedStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
   const { selectMember } = useActions();
-  const width = OPTION_WIDTH * Math.max(1, fontScale * 0.8);
   return (
     <View style={styles.picker}>
       {members.map((member) => {
@@ -33,7 +29,7 @@ export function MemberPicker({ members, selectedMember }: MemberPickerProps): Re
             label={member.name}
             aria-checked={isSelected}
             onPress={() => selectMember(member.id)}
-            style={[styles.option, { width }, isSelected && styles.selected]}
+            style={[styles.option, isSelected && styles.selected]}
           >
             <Avatar member={member} size={48} />
             <AppText
@@ -54,6 +50,8 @@ function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     picker: { flexDirection: 'row', flexWrap: 'wrap' },
     option: {
+      minWidth: 70,
+      maxWidth: '33%',
       alignItems: 'center',
       gap: 2,
       paddingVertical: 6,
