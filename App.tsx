@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BlockingOverlay } from './src/components/feedback/BlockingOverlay';
 import { CelebrationOverlay } from './src/components/feedback/CelebrationOverlay';
 import { ErrorBoundary } from './src/components/feedback/ErrorBoundary';
-import { ToastAnnouncer } from './src/components/feedback/ToastAnnouncer';
+import { StatusAnnouncer } from './src/components/feedback/StatusAnnouncer';
 import { LaunchGate } from './src/components/LaunchGate';
 import { LocaleProvider } from './src/contexts/LocaleContext';
 import { RecordsProvider } from './src/contexts/RecordsContext';
@@ -33,7 +33,7 @@ export function App({ services }: { services: AppServices }): ReactNode {
                     <CelebrationOverlay />
                   </ErrorBoundary>
                 </BlockingOverlay>
-                <ToastAnnouncer />
+                <StatusAnnouncer />
               </LaunchGate>
             </ThemeProvider>
           </LocaleProvider>

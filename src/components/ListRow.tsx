@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useThemedStyles } from '../contexts/ThemeContext';
 import { radii, sizes, spacing, type Theme } from '../theme';
+import { getWrappingFillStyle } from './layout/contentStyles';
 import { RowText } from './RowText';
 import { SpringPressable } from './SpringPressable';
 
@@ -35,7 +36,10 @@ export function ListRow({
   const styles = useThemedStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   // With large text, `controls` wrap below instead of squeezing the title.
-  const contentStyle = [styles.content, { flexBasis: LEADING_WIDTH + MIN_TEXT_WIDTH * fontScale }];
+  const contentStyle = [
+    styles.content,
+    getWrappingFillStyle(LEADING_WIDTH + MIN_TEXT_WIDTH * fontScale),
+  ];
   const content = (
     <>
       {leading}
@@ -75,8 +79,6 @@ function createStyles({ card }: Theme) {
     },
     content: {
       minHeight: sizes.row,
-      flexGrow: 1,
-      flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 10,

@@ -22,6 +22,7 @@ export const settingsSchema = v.object({
   deviceId: idField,
   firstLaunchAt: v.optional(timestampField),
   lastExportAt: v.optional(timestampField),
+  selectedMemberId: v.optional(idField),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -18,3 +18,10 @@ export function useMember(memberId: string): Member | undefined {
 export function usePendingCount(): number {
   return getPendingCount(useRecords());
 }
+
+export function useHasUnsavedChanges(): boolean {
+  return useAppState(
+    (state) =>
+      state.loadStatus === 'ready' && (state.hasUnsavedRecords || state.hasUnsavedSettings),
+  );
+}

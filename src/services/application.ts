@@ -8,17 +8,15 @@ import type { ApplicationService } from './types';
 
 const MIN_TABLET_SHORT_SIDE = 600;
 
-export function createDeviceApplication(): ApplicationService {
-  // Must run before the first render, or the splash screen hides by itself.
-  SplashScreen.preventAutoHideAsync().catch(logError);
+// Must run before the first render, or the splash screen hides by itself.
+SplashScreen.preventAutoHideAsync().catch(logError);
 
-  return {
-    getVersion: () => Constants.expoConfig?.version ?? '',
-    hideSplashScreen: () => SplashScreen.hide(),
-    applyOrientationPolicy() {
-      const { width, height } = Dimensions.get('screen');
-      const isTablet = Math.min(width, height) >= MIN_TABLET_SHORT_SIDE;
-      lockAsync(isTablet ? OrientationLock.DEFAULT : OrientationLock.PORTRAIT_UP).catch(logError);
-    },
-  };
-}
+export const deviceApplication: ApplicationService = {
+  getVersion: () => Constants.expoConfig?.version ?? '',
+  hideSplashScreen: () => SplashScreen.hide(),
+  applyOrientationPolicy() {
+    const { width, height } = Dimensions.get('screen');
+    const isTablet = Math.min(width, height) >= MIN_TABLET_SHORT_SIDE;
+    lockAsync(isTablet ? OrientationLock.DEFAULT : OrientationLock.PORTRAIT_UP).catch(logError);
+  },
+};

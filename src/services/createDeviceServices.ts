@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createDeviceApplication } from './application';
+import { deviceApplication } from './application';
 import { deviceClock } from './clock';
 import { deviceCrypto } from './crypto';
 import { deviceDialogs } from './dialogs';
@@ -22,6 +22,6 @@ export function createDeviceServices(): AppServices {
     lifecycle: deviceLifecycle,
     locale: deviceLocale,
     feedback: deviceFeedback,
-    application: createDeviceApplication(),
+    application: deviceApplication,
   };
 }

@@ -15,7 +15,7 @@ function getExportDirectory(): Directory {
 }
 
 export function createDeviceFiles(): FileService {
-  // getInitialURL returns the same URL for the life of the process.
+  // getInitialURL keeps returning the URL that launched this root view.
   let isInitialUrlConsumed = false;
 
   return {

@@ -20,19 +20,18 @@ export interface PreviewedBackup {
 
 /** Writing, picking and reading backup files. Nothing here changes the records. */
 export interface BackupSlice {
-  /** Needs no parent mode: "Forgot code" offers it, and the file holds no settings. */
-  exportBackup(): Promise<void>;
+  /**
+   * Needs no parent mode: "Forgot code" offers it, and the file holds no settings. The share sheet
+   * does not report a cancellation, so `confirmDelivery` can ask before the export is recorded.
+   */
+  exportBackup(confirmDelivery?: () => Promise<boolean>): Promise<void>;
   /** Resolves to the picked file's URI, or undefined when there is none. */
   pickBackupFile(): Promise<string | undefined>;
   /** Shows the cause in a toast and resolves to undefined when the file is not a valid backup. */
   previewBackupFile(uri: string): Promise<PreviewedBackup | undefined>;
 }
 
-export function createBackupSlice({
-  set,
-  get,
-  services: { clock, files },
-}: SliceContext): BackupSlice {
+export function createBackupSlice({ get, services: { clock, files } }: SliceContext): BackupSlice {
   // The share sheet and the picker throw when called while one is open.
   let isSystemSheetOpen = false;
 
@@ -48,7 +47,7 @@ export function createBackupSlice({
   }
 
   return {
-    async exportBackup() {
+    async exportBackup(confirmDelivery) {
       const { records, settings, blockingOperation, runBlockingOperation } = get();
       if (!settings || blockingOperation || isSystemSheetOpen) return;
       isSystemSheetOpen = true;
@@ -59,7 +58,7 @@ export function createBackupSlice({
           files.writeExportFile(getBackupFileName(now), serializeBackup(records, header)),
         );
         await files.shareFile(uri);
-        set({ shouldOfferExport: false });
+        if (confirmDelivery && !(await confirmDelivery())) return;
         await get().updateSettings({ lastExportAt: header.exportedAt });
       } catch (error) {
         logError(error);

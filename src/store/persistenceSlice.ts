@@ -69,7 +69,13 @@ export function createPersistenceSlice({
       if (records === get().records) return false;
 
       // Both kinds of undo restore earlier records, so each ends with the next change.
-      set({ records, today: getLocalDay(now), toast: undefined, recordsBeforeImport: undefined });
+      set({
+        records,
+        today: getLocalDay(now),
+        toast: undefined,
+        recordsBeforeImport: undefined,
+        shouldOfferExport: false,
+      });
       void saveRecords();
       return true;
     },

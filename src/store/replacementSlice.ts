@@ -17,7 +17,7 @@ export interface ReplacementSlice {
   blockingOperation?: BlockingOperation;
   /** Kept from an import until the next change or restart. */
   recordsBeforeImport?: FamilyRecords;
-  /** True after merging a file that lacked some of this device's changes. */
+  /** True from merging a file that lacked some local changes until the next change. */
   shouldOfferExport: boolean;
   runBlockingOperation<Result>(
     operation: BlockingOperation,

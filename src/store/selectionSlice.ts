@@ -1,11 +1,16 @@
 import type { SliceContext } from './types';
 
 export interface SelectionSlice {
-  /** The member whose points the Wishes tab spends. */
-  selectedMemberId?: string;
+  /** Selects the member whose points the Wishes tab spends. */
   selectMember(memberId: string): void;
 }
 
-export function createSelectionSlice({ set }: SliceContext): SelectionSlice {
-  return { selectMember: (selectedMemberId) => set({ selectedMemberId }) };
+export function createSelectionSlice({ get }: SliceContext): SelectionSlice {
+  return {
+    selectMember(selectedMemberId) {
+      const { settings, updateSettings } = get();
+      if (settings?.selectedMemberId !== selectedMemberId)
+        void updateSettings({ selectedMemberId });
+    },
+  };
 }

@@ -46,6 +46,14 @@ describe('addTemplates', () => {
     expect(getMissionGroups(restored)[0].items).toMatchObject([{ id, deleted: false }]);
   });
 
+  it('leaves a renamed and deleted template as it is', () => {
+    const renamed = { ...addFirstTemplate().missions[0], title: 'Wear retainer', deleted: true };
+    expect(addFirstTemplate(buildRecords({ missions: [renamed] })).missions).toMatchObject([
+      renamed,
+      { title: 'Brush teeth' },
+    ]);
+  });
+
   it.each(['en', 'fr', 'es', 'de'])(
     'creates records that survive a backup in language %s',
     (languageTag) => {

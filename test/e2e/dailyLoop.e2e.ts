@@ -48,7 +48,7 @@ describe('npm run dev', () => {
     await app.pressControl('Approve Ice cream for Léo');
 
     await app.reloadApp();
-    await assertVisible(app, 'Zoo, 40 of 100');
+    await assertVisible(app, 'Zoo, 40 of 100, 40%, Family');
     await app.pressControl('Léo, 10 points, streak 1, All done today');
     await app.pressControl('History');
     assert.equal(await app.page.getByText(/· Granted/).textContent(), '−30 · Granted');

@@ -71,4 +71,30 @@ describe('gestures', () => {
     await assertVisible(app, 'Undo');
     await assertVisible(app, 'Set the table: waiting for a parent');
   });
+
+  it('scenario 6: a double tap at the bottom of the day sheet does not land on Undo', async () => {
+    const app = await openApp({ query: '?demo', viewport: { width: 390, height: 460 } });
+    for (const name of [/^Léo,/, 'Calendar', 'Thursday 7 January']) await app.pressControl(name);
+    await app.getControl('Close').hover();
+    await app.getControl('Tick Set the table').dblclick({ delay: 50 });
+    await assertVisible(app, 'Undo');
+    await assertVisible(app, 'Set the table: waiting for a parent');
+  });
+
+  it('a swipe on empty space does not displace the next row that is held', async () => {
+    const app = await openApp({ query: '?demo' });
+    await app.openTab('Parents');
+    await app.enterCode('1234');
+    await app.pressControl('Manage: Members');
+    const { mouse } = app.page;
+    const start = await getHandleCenter(app, 'Alex');
+    await mouse.move(200, 650);
+    await mouse.down();
+    await mouse.move(200, 450, { steps: 20 });
+    await mouse.up();
+
+    await mouse.click(start.x, start.y, { delay: 300 });
+    await app.page.waitForTimeout(500);
+    assert.ok(Math.abs((await getHandleCenter(app, 'Alex')).y - start.y) < 5);
+  });
 });

@@ -185,6 +185,18 @@ describe('the backup reminder', () => {
     expect(screen.getByText('Time for a backup')).toBeOnTheScreen();
   });
 
+  it.each([
+    [true, 0],
+    [false, 1],
+  ])('after the delivery answer %s shows %d card', async (isDelivered, cardCount) => {
+    const services = await launchApp();
+    await advanceTime(services, 14 * DAY_MS);
+    await unlockParentsTab();
+    services.dialogs.isConfirming = isDelivered;
+    await pressControl('Export / back up');
+    expect(screen.queryAllByText('Time for a backup')).toHaveLength(cardCount);
+  });
+
   it('shows the time of the last export on the Data screen', async () => {
     await launchAsParent();
     await openDataScreen();

@@ -12,6 +12,7 @@ import {
   pressButtons,
   pressControl,
   renderApp,
+  runAndSettle,
 } from '../support/appHarness';
 import { enableReminder } from '../support/screenActions';
 
@@ -34,6 +35,23 @@ it('counts down in the header, and locks when the timer is pressed', async () =>
   await advanceTime(services, 28_000);
   await pressControl('Lock parent mode, 4:32 left');
   expect(screen.getByText('Enter parent code')).toBeOnTheScreen();
+});
+
+it('clears an unconfirmed code when its tab is left', async () => {
+  await launchApp();
+  await openTab('Parents');
+  await pressButtons('1', '2', '3', '4');
+  await openTab('Members');
+  await openTab('Parents');
+  expect(getControl('Confirm code')).toBeDisabled();
+});
+
+it('clears an unconfirmed code on return to the foreground', async () => {
+  const { lifecycle } = await launchApp();
+  await openTab('Parents');
+  await pressButtons('1', '2', '3', '4');
+  await runAndSettle(lifecycle.enterForeground);
+  expect(getControl('Confirm code')).toBeDisabled();
 });
 
 it('asks for the code on "+", then opens the member form', async () => {

@@ -12,12 +12,14 @@ import {
   openTab,
   pressButtons,
   pressControl,
+  restartApp,
 } from '../support/appHarness';
 
 describe('Wishes', () => {
-  it('opens on the member whose card was last opened', async () => {
-    await launchApp();
-    await pressButtons(/^Sam,/, 'Back');
+  it('opens on the member whose card was last opened, after a restart too', async () => {
+    const services = await launchApp();
+    await openMember('Sam');
+    await restartApp(services);
     await openTab('Wishes');
     expect(getControl('Sam', 'radio')).toBeChecked();
   });

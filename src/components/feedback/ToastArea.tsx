@@ -6,18 +6,21 @@ import { ToastView } from './ToastView';
 
 interface ToastAreaProps {
   showsToast: boolean;
+  /** For an area that extends under the system bars. */
+  insets?: Record<'top' | 'bottom', number>;
   children: ReactNode;
 }
 
 /** Shows the toast away from the last touch, so that a repeated tap cannot land on Undo. */
-export function ToastArea({ showsToast, children }: ToastAreaProps): ReactNode {
+export function ToastArea({ showsToast, insets, children }: ToastAreaProps): ReactNode {
   const contentRef = useRef<View>(null);
   const [edge, setEdge] = useState<'top' | 'bottom'>('bottom');
+  const toastZoneHeight = TOAST_CLEARANCE + (insets?.bottom ?? 0);
 
   /** Returns false, which leaves the touch to `children`. */
   function observeTouch({ nativeEvent: { pageY } }: GestureResponderEvent): boolean {
     contentRef.current?.measure((_x, _y, _width, height, _pageX, top) =>
-      setEdge(pageY > top + height - TOAST_CLEARANCE ? 'top' : 'bottom'),
+      setEdge(pageY > top + height - toastZoneHeight ? 'top' : 'bottom'),
     );
     return false;
   }
@@ -27,7 +30,7 @@ export function ToastArea({ showsToast, children }: ToastAreaProps): ReactNode {
       <View ref={contentRef} onStartShouldSetResponderCapture={observeTouch} style={styles.fill}>
         {children}
       </View>
-      {showsToast && <ToastView undoEdge={edge} />}
+      {showsToast && <ToastView undoEdge={edge} insets={insets} />}
     </View>
   );
 }

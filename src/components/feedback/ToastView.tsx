@@ -15,11 +15,11 @@ import { formatToast } from './formatToast';
 interface ToastViewProps {
   /** Where a toast with Undo appears. Any other toast is at the bottom. */
   undoEdge?: 'top' | 'bottom';
-  inset?: number;
+  insets?: Record<'top' | 'bottom', number>;
 }
 
 /** Shows the store's toast over its parent view. */
-export function ToastView({ undoEdge = 'bottom', inset = 0 }: ToastViewProps): ReactNode {
+export function ToastView({ undoEdge = 'bottom', insets }: ToastViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { dismissToast, undoLastAction } = useActions();
@@ -29,7 +29,13 @@ export function ToastView({ undoEdge = 'bottom', inset = 0 }: ToastViewProps): R
   const edge = toast.undo ? undoEdge : 'bottom';
   const { title, detail } = formatToast(t, toast.message);
   return (
-    <View style={[getColumnStyle('form'), styles.container, { [edge]: inset + spacing.sm }]}>
+    <View
+      style={[
+        getColumnStyle('form'),
+        styles.container,
+        { [edge]: (insets?.[edge] ?? 0) + spacing.sm },
+      ]}
+    >
       <View style={styles.toast}>
         <View accessible role="alert" style={styles.text}>
           {detail === undefined ? (

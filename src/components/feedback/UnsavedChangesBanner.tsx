@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useActions, useAppState } from '../../contexts/StoreContext';
+import { useActions } from '../../contexts/StoreContext';
 import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useHasUnsavedChanges } from '../../hooks/storeSelectors';
 import { radii, spacing, type Theme } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -14,16 +15,12 @@ export function UnsavedChangesBanner(): ReactNode {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { saveChanges } = useActions();
-  const isVisible = useAppState(
-    (state) =>
-      state.loadStatus === 'ready' && (state.hasUnsavedRecords || state.hasUnsavedSettings),
-  );
-  if (!isVisible) return null;
+  if (!useHasUnsavedChanges()) return null;
 
   return (
     <View style={styles.banner}>
       <Icon glyph={TriangleAlert} color="warning" />
-      <View accessible aria-live="assertive" style={styles.text}>
+      <View accessible style={styles.text}>
         <AppText variant="captionStrong" color="warning">
           {t('unsaved.title')}
         </AppText>

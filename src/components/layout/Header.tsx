@@ -8,6 +8,7 @@ import { sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { ParentModeTimer } from '../parentMode/ParentModeTimer';
+import { getWrappingFillStyle } from './contentStyles';
 
 interface HeaderProps {
   title: string;
@@ -30,7 +31,9 @@ function HeaderLayout({ leading, accessory, children }: HeaderLayoutProps): Reac
   return (
     <View style={styles.header}>
       {leading}
-      <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>{children}</View>
+      <View style={[styles.title, getWrappingFillStyle(MIN_TITLE_WIDTH * fontScale)]}>
+        {children}
+      </View>
       <View style={styles.accessories}>
         <ParentModeTimer />
         {accessory}
@@ -95,6 +98,6 @@ const styles = StyleSheet.create({
     columnGap: 10,
     paddingVertical: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  title: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   accessories: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../contexts/ThemeContext';
 import { spacing, type Theme } from '../../theme';
 import { ToastArea } from '../feedback/ToastArea';
-import { ToastView } from '../feedback/ToastView';
 import { UnsavedChangesBanner } from '../feedback/UnsavedChangesBanner';
 import { type ContentWidth, getColumnStyle, getContentStyle } from './contentStyles';
 
@@ -53,8 +52,13 @@ export function Screen({
         <ToastArea showsToast={isFocused && !overlay}>{children}</ToastArea>
         {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
       </View>
-      {overlay}
-      {isFocused && overlay && <ToastView inset={bottomInset} />}
+      {overlay && (
+        <View style={StyleSheet.absoluteFill}>
+          <ToastArea showsToast={isFocused} insets={insets}>
+            {overlay}
+          </ToastArea>
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -11,6 +12,7 @@ import Animated, {
 import { useServices } from '../../contexts/StoreContext';
 import { useThemedStyles } from '../../contexts/ThemeContext';
 import { PARENT_CODE_LENGTH } from '../../domain';
+import { useOnChange } from '../../hooks/useOnChange';
 import { radii, spacing, type Theme } from '../../theme';
 import { AppText } from '../AppText';
 import { getColumnStyle } from '../layout/contentStyles';
@@ -41,12 +43,20 @@ export function CodePad({
 }: CodePadProps): ReactNode {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const { feedback } = useServices();
+  const { feedback, lifecycle } = useServices();
   const [code, setCode] = useState('');
   const [isRefused, setIsRefused] = useState(false);
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const showsRefusal = isRefused && !isDisabled;
+  // A lockout has its own message, and the refusal is outdated when it ends.
+  if (isRefused && isDisabled) setIsRefused(false);
+
+  // An unconfirmed code must not wait on the pad for the next person who holds the phone.
+  useOnChange(useIsFocused(), () => setCode(''));
+  useEffect(() => lifecycle.subscribeToForeground(() => setCode('')), [lifecycle]);
+  useOnChange(isRefused, () => {
+    if (isRefused) feedback.announceText(refusalMessage);
+  });
 
   function appendDigit(digit: string): void {
     feedback.playHaptic('selection');
@@ -59,7 +69,6 @@ export function CodePad({
     if (await onSubmit(code)) return;
     setIsRefused(true);
     feedback.playHaptic('error');
-    feedback.announceText(refusalMessage);
     offset.set(withSequence(...SHAKE_OFFSETS.map((value) => withTiming(value, { duration: 55 }))));
   }
 
@@ -70,8 +79,8 @@ export function CodePad({
         <AppText variant="heading" role="heading" isCentered>
           {title}
         </AppText>
-        <AppText variant="caption" color={showsRefusal ? 'danger' : 'secondaryText'} isCentered>
-          {showsRefusal ? refusalMessage : hint}
+        <AppText variant="caption" color={isRefused ? 'danger' : 'secondaryText'} isCentered>
+          {isRefused ? refusalMessage : hint}
         </AppText>
         <Animated.View
           accessible

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useActions, useAppState } from '../../contexts/StoreContext';
+import { useActions, useAppState, useServices } from '../../contexts/StoreContext';
 import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
+import { LOCKOUT_DURATION_MS } from '../../store/parentModeSlice';
 import type { Deadline } from '../../store/time';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -32,12 +33,15 @@ export function VerificationCodePad({
   onForgotCode,
 }: VerificationCodePadProps): ReactNode {
   const { t } = useTranslation();
-  const { submitParentCode } = useActions();
+  const { feedback } = useServices();
+  const { checkLockout, submitParentCode } = useActions();
   const lockoutExpiresAt = useAppState((state) => state.lockoutExpiresAt);
 
   async function verifyCode(code: string): Promise<boolean> {
     const isAccepted = await submitParentCode(code);
     if (isAccepted) onAccepted?.(code);
+    else if (checkLockout())
+      feedback.announceText(t('code.lockedOut', { count: LOCKOUT_DURATION_MS / 1000 }));
     return isAccepted;
   }
 

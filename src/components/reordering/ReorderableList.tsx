@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type RenderItemParams,
   ScaleDecorator,
 } from 'react-native-draggable-flatlist';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { useActions, useServices } from '../../contexts/StoreContext';
 import { type FolderGroup, hasItems, type RecordMove } from '../../domain';
@@ -43,6 +44,13 @@ export function ReorderableList<Item extends Identified>({
   const rows = useMemo(() => (groups.some(hasItems) ? buildRows(groups) : []), [groups]);
   // The library leaves a row where it was dropped until the data changes, so a refusal remounts it.
   const [refusedDropCount, setRefusedDropCount] = useState(0);
+  const dragOffsetRef = useRef<SharedValue<number>>(undefined);
+
+  function startDrag(): void {
+    // The library keeps the offset of a swipe that dragged no row, and would apply it to this one.
+    dragOffsetRef.current?.set(0);
+    feedback.playHaptic('selection');
+  }
 
   function moveRow(fromIndex: number, toIndex: number): boolean {
     const target = getDropTarget(rows, fromIndex, toIndex);
@@ -100,7 +108,8 @@ export function ReorderableList<Item extends Identified>({
       keyExtractor={({ key }) => key}
       renderItem={(params) => <View style={styles.cell}>{renderRow(params)}</View>}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragBegin={() => feedback.playHaptic('selection')}
+      onAnimValInit={({ touchTranslate }) => (dragOffsetRef.current = touchTranslate)}
+      onDragBegin={startDrag}
       onDragEnd={({ from, to }) => {
         if (from !== to && !moveRow(from, to)) setRefusedDropCount(refusedDropCount + 1);
       }}

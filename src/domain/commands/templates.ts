@@ -1,6 +1,7 @@
 import type { FolderFields, MissionFields, WishFields } from '../formSchemas';
 import { findById, getFolders, getMissions, getWishes } from '../queries/lookups';
 import type { FamilyRecords } from '../records';
+import type { Mission, Wish } from '../schemas';
 import { updateRecord } from './collections';
 import type { CommandContext } from './context';
 import { saveFolder, saveMission, saveWish } from './editors';
@@ -61,17 +62,20 @@ function addTemplate(
     kind,
   });
   const collectionName = kind === 'mission' ? 'missions' : 'wishes';
+  const deletedRecord = findById<Mission | Wish>(records[collectionName], id);
 
-  if (records[collectionName].some((record) => record.id === id)) {
+  if (deletedRecord?.title === fields.title) {
     return updateRecord(records, context, collectionName, id, {
       ...fields,
       folderId,
       deleted: false,
     });
   }
+  // A record that was renamed before its deletion keeps its id, so its history keeps that title.
+  const creationContext = deletedRecord ? context : withFixedId(context, id);
   return kind === 'mission'
-    ? saveMission(records, withFixedId(context, id), { ...fields, folderId })
-    : saveWish(records, withFixedId(context, id), { ...fields, folderId });
+    ? saveMission(records, creationContext, { ...fields, folderId })
+    : saveWish(records, creationContext, { ...fields, folderId });
 }
 
 export function addTemplates(

@@ -63,8 +63,7 @@ export const de: Catalog = {
   parentMode: {
     timerLabel: 'Elternmodus sperren, noch {{time}}',
     lockedSubtitle: 'Bestätigen, bearbeiten, sichern',
-    bannerTitle: 'Elternmodus ist an',
-    bannerMessage: 'Häkchen zählen sofort.',
+    banner: 'Elternmodus: Häkchen zählen sofort',
     lock: 'Sperren und weitergeben',
   },
   setup: {
@@ -343,6 +342,10 @@ export const de: Catalog = {
     sendBackTitle: 'Auch dieses Handy hat Neues',
     sendBackMessage: 'Schick das Ergebnis zurück, damit beide Handys gleich sind.',
     sendBack: 'An den anderen Elternteil senden',
+    deliveryTitle: 'Hast du die Datei gespeichert oder gesendet?',
+    deliveryMessage: 'Wenn nicht, bleibt dieser Hinweis.',
+    delivered: 'Ja',
+    notDelivered: 'Noch nicht',
     overdueTitle: 'Zeit für eine Sicherung',
     overdueMessage: 'Eure letzten Punkte sind nur auf diesem Handy.',
   },

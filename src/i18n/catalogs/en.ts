@@ -61,8 +61,7 @@ export const en = {
   parentMode: {
     timerLabel: 'Lock parent mode, {{time}} left',
     lockedSubtitle: 'Approve, edit and back up',
-    bannerTitle: 'Parent mode is on',
-    bannerMessage: 'Ticks count at once.',
+    banner: 'Parent mode: ticks count at once',
     lock: 'Lock and hand over',
   },
   setup: {
@@ -340,6 +339,10 @@ export const en = {
     sendBackTitle: 'This phone has news too',
     sendBackMessage: 'Send the merged file back, so both phones match.',
     sendBack: 'Send to the other parent',
+    deliveryTitle: 'Did you save or send the file?',
+    deliveryMessage: 'If not, this reminder stays.',
+    delivered: 'Yes',
+    notDelivered: 'Not yet',
     overdueTitle: 'Time for a backup',
     overdueMessage: 'Your recent points are only on this phone.',
   },

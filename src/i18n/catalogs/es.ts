@@ -63,8 +63,7 @@ export const es: Catalog = {
   parentMode: {
     timerLabel: 'Bloquear el modo parental, quedan {{time}}',
     lockedSubtitle: 'Aprobar, editar y guardar copias',
-    bannerTitle: 'El modo parental está activado',
-    bannerMessage: 'Lo que marques cuenta al instante.',
+    banner: 'Modo parental: todo cuenta al instante',
     lock: 'Bloquear y pasar el teléfono',
   },
   setup: {
@@ -342,6 +341,10 @@ export const es: Catalog = {
     sendBackTitle: 'Este teléfono también tiene novedades',
     sendBackMessage: 'Envía de vuelta el archivo combinado para que los dos teléfonos coincidan.',
     sendBack: 'Enviar al otro teléfono',
+    deliveryTitle: '¿Has guardado o enviado el archivo?',
+    deliveryMessage: 'Si no, este aviso seguirá aquí.',
+    delivered: 'Sí',
+    notDelivered: 'Aún no',
     overdueTitle: 'Toca guardar una copia',
     overdueMessage: 'Los últimos puntos solo están en este teléfono.',
   },

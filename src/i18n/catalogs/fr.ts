@@ -63,8 +63,7 @@ export const fr: Catalog = {
   parentMode: {
     timerLabel: 'Verrouiller le mode parent, reste {{time}}',
     lockedSubtitle: 'Valider, modifier et sauvegarder',
-    bannerTitle: 'Le mode parent est activé',
-    bannerMessage: 'Les missions cochées comptent aussitôt.',
+    banner: 'Mode parent : tout compte aussitôt',
     lock: 'Verrouiller et passer le téléphone',
   },
   setup: {
@@ -341,6 +340,10 @@ export const fr: Catalog = {
     sendBackTitle: 'Ce téléphone a aussi du nouveau',
     sendBackMessage: 'Renvoyez le fichier fusionné pour que les deux téléphones soient à jour.',
     sendBack: 'Envoyer à l’autre parent',
+    deliveryTitle: 'Avez-vous enregistré ou envoyé le fichier ?',
+    deliveryMessage: 'Sinon, ce rappel reste affiché.',
+    delivered: 'Oui',
+    notDelivered: 'Pas encore',
     overdueTitle: 'Pensez à sauvegarder',
     overdueMessage: 'Vos derniers points ne sont que sur ce téléphone.',
   },

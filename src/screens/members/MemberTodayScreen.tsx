@@ -13,7 +13,7 @@ import { ScrollScreen } from '../../components/layout/Screen';
 import { MissingMemberScreen } from '../../components/MissingMemberScreen';
 import { useRecords } from '../../contexts/RecordsContext';
 import { getDayMissionGroups, getMemberOverview } from '../../domain';
-import { useMember, useToday } from '../../hooks/storeSelectors';
+import { useIsParentMode, useMember, useToday } from '../../hooks/storeSelectors';
 import type { ScreenProps } from '../../navigation/types';
 import { MemberBanner } from './components/MemberBanner';
 import { MemberLinks } from './components/MemberLinks';
@@ -23,6 +23,7 @@ export function MemberTodayScreen({ navigation, route }: ScreenProps<'MemberToda
   const { memberId } = route.params;
   const { t } = useTranslation();
   const records = useRecords();
+  const isParentMode = useIsParentMode();
   const today = useToday();
   const member = useMember(memberId);
   const groups = useMemo(
@@ -31,11 +32,12 @@ export function MemberTodayScreen({ navigation, route }: ScreenProps<'MemberToda
   );
   if (!member) return <MissingMemberScreen />;
 
+  // In the footer, so that no row moves when parent mode ends.
+  const footer = isParentMode && member.role === 'child' && <ParentModeBanner />;
   return (
-    <ScrollScreen header={<BackHeader title={t('common.today')} />}>
+    <ScrollScreen header={<BackHeader title={t('common.today')} />} footer={footer}>
       <MemberBanner overview={getMemberOverview(records, member, today)} />
       <MemberLinks memberId={memberId} />
-      {member.role === 'child' && <ParentModeBanner />}
       <FolderSections
         groups={groups}
         renderItems={(items) =>

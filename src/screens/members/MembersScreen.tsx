@@ -18,6 +18,7 @@ import { useRecords } from '../../contexts/RecordsContext';
 import { useAppState } from '../../contexts/StoreContext';
 import { getActiveGoalOverviews, getMemberOverviews } from '../../domain';
 import { useToday } from '../../hooks/storeSelectors';
+import { useGoalLabel } from '../../hooks/useGoalLabel';
 import { useTabNavigation } from '../../hooks/useTabNavigation';
 import type { AppState } from '../../store/types';
 import { MemberTile } from './components/MemberTile';
@@ -33,6 +34,7 @@ export function MembersScreen(): ReactNode {
   const { formatDay } = useLocale();
   const navigation = useNavigation();
   const openTab = useTabNavigation();
+  const getGoalLabel = useGoalLabel();
   const records = useRecords();
   const today = useToday();
   const dayPeriod = useAppState(selectDayPeriod);
@@ -64,14 +66,7 @@ export function MembersScreen(): ReactNode {
   return (
     <ScrollScreen width="grid" header={header}>
       {firstGoal && (
-        <SpringPressable
-          label={t('goals.summaryLabel', {
-            title: firstGoal.goal.title,
-            points: firstGoal.points,
-            target: firstGoal.goal.target,
-          })}
-          onPress={() => openTab('Goals')}
-        >
+        <SpringPressable label={getGoalLabel(firstGoal)} onPress={() => openTab('Goals')}>
           <GoalProgressCard overview={firstGoal} />
         </SpringPressable>
       )}

@@ -20,7 +20,7 @@ export function WishesScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const records = useRecords();
-  const selectedMemberId = useAppState((state) => state.selectedMemberId);
+  const selectedMemberId = useAppState((state) => state.settings?.selectedMemberId);
   const members = useMemo(() => getMembers(records), [records]);
   const member = findLiveById(records.members, selectedMemberId) ?? members[0];
   const headerProps = { title: t('collections.wishes'), subtitle: t('wishes.subtitle') };

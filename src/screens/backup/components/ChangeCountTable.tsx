@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { getWrappingFillStyle } from '../../../components/layout/contentStyles';
 import { useLocale } from '../../../contexts/LocaleContext';
 import {
   type ChangeCounts,
@@ -36,7 +37,7 @@ export function ChangeCountTable({ counts }: { counts: MergeCounts }): ReactNode
       >
         <AppText
           variant={isTotal ? 'captionStrong' : 'caption'}
-          style={[styles.title, { flexBasis: COLUMN_WIDTH * fontScale }]}
+          style={getWrappingFillStyle(COLUMN_WIDTH * fontScale)}
         >
           {title}
         </AppText>
@@ -72,7 +73,6 @@ export function ChangeCountTable({ counts }: { counts: MergeCounts }): ReactNode
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  title: { flexGrow: 1 },
   columns: { maxWidth: '100%', flexDirection: 'row', justifyContent: 'flex-end' },
   column: { textAlign: 'right' },
 });

@@ -34,6 +34,7 @@ export const DayCell = memo(function DayCell({
   const today = useToday();
   const isFuture = day > today;
   const isFilled = status === 'filled';
+  const markerSize = Math.min(MARKER_SIZE * Math.max(1, fontScale), MAX_MARKER_SIZE);
   const fillStyle = { backgroundColor: memberColor };
 
   return (
@@ -52,12 +53,7 @@ export const DayCell = memo(function DayCell({
         onPress={() => onSelect(day)}
         style={styles.button}
       >
-        <View
-          style={[
-            styles.marker,
-            { maxWidth: Math.min(MARKER_SIZE * Math.max(1, fontScale), MAX_MARKER_SIZE) },
-          ]}
-        >
+        <View style={[styles.marker, { maxWidth: markerSize, maxHeight: markerSize }]}>
           {day === today && <View style={styles.todayRing} />}
           <View
             style={[

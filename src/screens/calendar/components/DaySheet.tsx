@@ -51,7 +51,7 @@ export function DaySheet({ member, day, onClose }: DaySheetProps): ReactNode {
 
   function getHint(): string {
     if (missions.length === 0) return t('calendar.noMissions');
-    if (isParentMode) return t('parentMode.bannerMessage');
+    if (isParentMode) return t('parentMode.banner');
     return day < today ? t('calendar.backdateHint') : t('calendar.todayHint');
   }
 

@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SpringPressable } from '../../../components/SpringPressable';
 import type { GoalOverview } from '../../../domain';
+import { useGoalLabel } from '../../../hooks/useGoalLabel';
 import { spacing } from '../../../theme';
 import { GoalThermometer } from './GoalThermometer';
 
@@ -20,12 +21,13 @@ interface ActiveGoalCardProps {
 
 export function ActiveGoalCard({ overview, onEdit, onComplete }: ActiveGoalCardProps): ReactNode {
   const { t } = useTranslation();
+  const getGoalLabel = useGoalLabel();
   const { goal, points, percent, isReached } = overview;
   const { title, target } = goal;
   return (
     <Card style={styles.card}>
       <SpringPressable
-        label={t('goals.summaryLabel', { title, points, target })}
+        label={getGoalLabel(overview)}
         accessibilityHint={t('goals.edit')}
         onPress={onEdit}
         style={styles.row}

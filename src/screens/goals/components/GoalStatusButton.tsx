@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
@@ -15,6 +16,7 @@ export function GoalStatusButton({ goal }: { goal: Goal }): ReactNode {
   const requestConfirmation = useConfirmation();
   const { completeGoal, reopenGoal } = useActions();
   const { points, isReached } = getGoalProgress(useRecords(), goal);
+  const { isDirty } = useFormState();
   const isActive = goal.status === 'active';
 
   function confirmEarlyCompletion(): Promise<boolean> {
@@ -37,6 +39,7 @@ export function GoalStatusButton({ goal }: { goal: Goal }): ReactNode {
     <Button
       variant="tinted"
       title={t(isActive ? 'goals.complete' : 'goals.reopen')}
+      isDisabled={isDirty}
       onPress={toggleStatus}
     />
   );

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Emoji } from '../../../components/Emoji';
+import { getWrappingFillStyle } from '../../../components/layout/contentStyles';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
 import type { MemberOverview } from '../../../domain';
 import { getContrastingColor, getTint, radii, spacing, type Theme } from '../../../theme';
@@ -24,7 +25,7 @@ export function MemberBanner({ overview }: { overview: MemberOverview }): ReactN
       <View style={styles.avatar}>
         <Emoji value={member.emoji} size={38} />
       </View>
-      <View accessible style={[styles.text, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+      <View accessible style={getWrappingFillStyle(MIN_NAME_WIDTH * fontScale)}>
         <AppText
           variant={member.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
           style={{ color }}
@@ -69,7 +70,6 @@ function createStyles({ card, colors }: Theme) {
       borderRadius: radii.full,
       backgroundColor: colors.surface,
     },
-    text: { flexGrow: 1, flexShrink: 1 },
     streak: { alignItems: 'center', gap: 2, padding: spacing.xs, borderRadius: radii.md },
   });
 }

@@ -2,13 +2,19 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppState, useServices } from '../../contexts/StoreContext';
+import { useHasUnsavedChanges } from '../../hooks/storeSelectors';
 import { formatToast } from './formatToast';
 
-/** Separate from `ToastView`, which mounts again on each screen that the toast outlives. */
-export function ToastAnnouncer(): null {
+/** Announces each toast and failed save once, however many screens go on to show it. */
+export function StatusAnnouncer(): null {
   const { t } = useTranslation();
   const { feedback } = useServices();
   const message = useAppState((state) => state.toast?.message);
+  const hasUnsavedChanges = useHasUnsavedChanges();
+
+  useEffect(() => {
+    if (hasUnsavedChanges) feedback.announceText(t('unsaved.title'));
+  }, [feedback, hasUnsavedChanges, t]);
 
   useEffect(() => {
     if (!message) return;
