@@ -1,63 +1,28 @@
 import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 
 import packageLock from '../../package-lock.json';
 import packageJson from '../../package.json';
-import { runExpo } from '../../scripts/runExpo';
+import {
+  assertFileContains,
+  deleteNativeProject,
+  generateNativeProject,
+  getGeneratedPath,
+  PROJECT_ROOT,
+  readGeneratedFile,
+} from './nativeProject';
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
 const { Manifest } = AndroidConfig;
-const PROJECT_ROOT = path.join(__dirname, '..', '..');
-const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins'];
 const INTERNET = 'android.permission.INTERNET';
-
-// Prebuild replaces android/ and ios/ and can rewrite package.json, so it runs in a copy.
-const projectCopy = mkdtempSync(path.join(tmpdir(), 'wishpebble-prebuild-'));
-
-function generateNativeProjects(): void {
-  for (const input of PREBUILD_INPUTS) {
-    cpSync(path.join(PROJECT_ROOT, input), path.join(projectCopy, input), { recursive: true });
-  }
-  symlinkSync(
-    path.join(PROJECT_ROOT, 'node_modules'),
-    path.join(projectCopy, 'node_modules'),
-    'junction',
-  );
-  // Without the leading "./", Expo reads the template path as a repository name.
-  runExpo(
-    ['prebuild', '--clean', '--no-install', '--template', './node_modules/expo/template.tgz'],
-    projectCopy,
-  );
-}
-
-/** Reads a generated file, with the whitespace between XML tags removed. */
-function readGeneratedFile(filePath: string): string {
-  return readFileSync(path.join(projectCopy, filePath), 'utf8').replace(/>\s+</g, '><');
-}
-
-function assertFileContains(filePath: string, expectedText: string): void {
-  assert.ok(
-    readGeneratedFile(filePath).includes(expectedText),
-    `${filePath} does not contain ${expectedText}`,
-  );
-}
-
-function assertInfoPlistEntry(key: string, expectedXml: string): void {
-  assertFileContains('ios/Wishpebble/Info.plist', `<key>${key}</key>${expectedXml}`);
-}
-
-function buildPlistArray(values: string[]): string {
-  return `<array>${values.map((value) => `<string>${value}</string>`).join('')}</array>`;
-}
 
 function readAppManifest(sourceSet: 'main' | 'debug' | 'release'): Promise<AndroidManifest> {
   return Manifest.readAndroidManifestAsync(
-    path.join(projectCopy, `android/app/src/${sourceSet}/AndroidManifest.xml`),
+    getGeneratedPath(`android/app/src/${sourceSet}/AndroidManifest.xml`),
   );
 }
 
@@ -90,8 +55,8 @@ function getMergedPermissions(manifests: AndroidManifest[]): string[] {
   return [...new Set(names)].filter((name) => !removedPermissions.includes(name)).sort();
 }
 
-before(generateNativeProjects);
-after(() => rmSync(projectCopy, { recursive: true }));
+before(() => generateNativeProject('android'));
+after(deleteNativeProject);
 
 describe('Android project', () => {
   let mainManifest: AndroidManifest;
@@ -214,71 +179,5 @@ describe('Android project', () => {
 
   it('takes its version from package.json', () => {
     assertFileContains('android/app/build.gradle', `versionName "${packageJson.version}"`);
-  });
-});
-
-describe('iOS project', () => {
-  it('has no entitlement, for push or otherwise', () => {
-    assert.doesNotMatch(readGeneratedFile('ios/Wishpebble/Wishpebble.entitlements'), /<key>/);
-  });
-
-  it("keeps AsyncStorage's default exclusion from iCloud backup", () => {
-    assert.doesNotMatch(
-      readGeneratedFile('ios/Wishpebble/Info.plist'),
-      /RCTAsyncStorageExcludeFromBackup/,
-    );
-  });
-
-  it('disables over-the-air updates', () => {
-    assertFileContains(
-      'ios/Wishpebble/Supporting/Expo.plist',
-      '<key>EXUpdatesEnabled</key><false/>',
-    );
-  });
-
-  it('registers the content type of a backup file', () => {
-    assertInfoPlistEntry('LSItemContentTypes', buildPlistArray(['public.json']));
-  });
-
-  it('receives a copy of an opened file', () => {
-    assertInfoPlistEntry('LSSupportsOpeningDocumentsInPlace', '<false/>');
-  });
-
-  it('locks iPhones to portrait', () => {
-    assertInfoPlistEntry(
-      'UISupportedInterfaceOrientations',
-      buildPlistArray(['UIInterfaceOrientationPortrait']),
-    );
-  });
-
-  it('supports iPads in every orientation', () => {
-    assertInfoPlistEntry(
-      'UISupportedInterfaceOrientations~ipad',
-      buildPlistArray([
-        'UIInterfaceOrientationPortrait',
-        'UIInterfaceOrientationPortraitUpsideDown',
-        'UIInterfaceOrientationLandscapeLeft',
-        'UIInterfaceOrientationLandscapeRight',
-      ]),
-    );
-  });
-
-  it('follows the system color scheme', () => {
-    assertInfoPlistEntry('UIUserInterfaceStyle', '<string>Automatic</string>');
-  });
-
-  it('declares the supported locales', () => {
-    assertInfoPlistEntry('CFBundleLocalizations', buildPlistArray(['en', 'fr', 'es', 'de']));
-  });
-
-  it('sets the bundle identifier', () => {
-    assert.match(
-      readGeneratedFile('ios/Wishpebble.xcodeproj/project.pbxproj'),
-      /PRODUCT_BUNDLE_IDENTIFIER = "?com\.wishpebble\.app"?;/,
-    );
-  });
-
-  it('takes its version from package.json', () => {
-    assertInfoPlistEntry('CFBundleShortVersionString', `<string>${packageJson.version}</string>`);
   });
 });
