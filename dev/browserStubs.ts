@@ -36,7 +36,7 @@ const browserReminders: ReminderService = {
 };
 
 /** Replaces the services that a browser lacks. */
-export function withBrowserStubs(services: AppServices): AppServices {
+export function applyBrowserStubs(services: AppServices): AppServices {
   return {
     ...services,
     files: createBrowserFiles(services.files),
@@ -47,4 +47,11 @@ export function withBrowserStubs(services: AppServices): AppServices {
     feedback: { playHaptic: doNothing, announceText: doNothing },
     application: { ...services.application, applyOrientationPolicy: doNothing },
   };
+}
+
+/** A stack navigator that has the body's size scrolls the whole page, header and tab bar included. */
+export function pinRootToViewport(): void {
+  const style = document.createElement('style');
+  style.textContent = 'body { height: 0 } #root { position: fixed; inset: 0 }';
+  document.head.append(style);
 }

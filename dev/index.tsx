@@ -5,11 +5,11 @@ import { DevSettings, Platform } from 'react-native';
 import { App } from '../App';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import type { AppServices } from '../src/services/types';
-import { withBrowserStubs } from './browserStubs';
+import { applyBrowserStubs, pinRootToViewport } from './browserStubs';
 import { createDemoServices } from './demoServices';
 
 const isBrowser = Platform.OS === 'web';
-const baseServices = isBrowser ? withBrowserStubs(createDeviceServices()) : createDeviceServices();
+const baseServices = isBrowser ? applyBrowserStubs(createDeviceServices()) : createDeviceServices();
 const requestedDemoName = isBrowser ? new URLSearchParams(location.search).get('demo') : null;
 
 function DevApp(): ReactNode {
@@ -29,4 +29,5 @@ function DevApp(): ReactNode {
   return requestedDemoName === null && <App services={baseServices} />;
 }
 
+if (isBrowser) pinRootToViewport();
 registerRootComponent(DevApp);

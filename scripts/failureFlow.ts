@@ -25,7 +25,7 @@ export async function captureFailures(context: FlowContext): Promise<void> {
   await app.enterCode(DEMO_PARENT_CODE, t('code.submit'));
   await app.pressControl(getMenuLabel(t, 'settings.link'));
   app.isConfirming = false;
-  await app.getControl(t('reminder.label'), 'switch').last().click();
+  await app.pressControl(t('reminder.label'), 'switch');
   await captureScreen('reminder-denied');
   app.isConfirming = true;
   await app.pressControl(new RegExp(`^${t('data.title')},`));

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useThemedStyles } from '../contexts/ThemeContext';
 import { radii, sizes, spacing, type Theme } from '../theme';
-import { getWrappingFillStyle } from './layout/contentStyles';
+import { getWrappingFillStyle } from './layout/wrappingFill';
 import { RowText } from './RowText';
 import { SpringPressable } from './SpringPressable';
 

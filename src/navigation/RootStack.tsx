@@ -1,6 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ParentModeGuard } from '../components/parentMode/ParentModeGuard';
@@ -51,7 +50,7 @@ export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'fade' : undefined;
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation, cardStyle: styles.card }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {stage === 'loadFailure' && <Stack.Screen name="LoadFailure" component={LoadFailureScreen} />}
       {stage === 'codeCreation' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
       {stage === 'onboarding' && (
@@ -96,5 +95,3 @@ export function RootStack(): ReactNode {
     </Stack.Navigator>
   );
 }
-
-const styles = StyleSheet.create({ card: { flex: 1 } });

@@ -85,6 +85,7 @@ export function createActivitySlice({
       const previousRecords = get().records;
       if (!domain.canAddExtraMission(previousRecords)) {
         get().showToast({ kind: 'error', cause: 'extraMissionLimit' });
+        return false;
       }
       const isCreated = get().runParentCommand((records, context) =>
         domain.createExtraMission(records, context, memberId, fields),

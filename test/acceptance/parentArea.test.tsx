@@ -18,7 +18,7 @@ import {
 import {
   dragRow,
   enableReminder,
-  getReminderSwitch,
+  isReminderSwitchOn,
   openDataScreen,
   pickImportFile,
 } from '../support/screenActions';
@@ -62,7 +62,7 @@ it('check 11: a denied permission turns the reminder off and explains why', asyn
   await pressControl('Settings and data');
   await enableReminder();
 
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isReminderSwitchOn()).toBe(false);
   expect(screen.getByText('Notifications are turned off')).toBeOnTheScreen();
   await pressControl('Open system settings');
   expect(reminders.systemSettingsOpenCount).toBe(1);

@@ -9,7 +9,7 @@ import {
   restartApp,
   runAndSettle,
 } from '../support/appHarness';
-import { enableReminder, getReminderSwitch } from '../support/screenActions';
+import { enableReminder, isReminderSwitchOn } from '../support/screenActions';
 
 async function launchWithReminder() {
   const services = await launchAsParent();
@@ -40,10 +40,10 @@ it('scenario 13: schedules the last of three times after a restart', async () =>
 
 it('scenario 14: turns the reminder off when its permission is withdrawn', async () => {
   const { lifecycle, reminders } = await launchWithReminder();
-  expect(getReminderSwitch()).toBeChecked();
+  expect(isReminderSwitchOn()).toBe(true);
   reminders.isPermissionGranted = false;
   await runAndSettle(lifecycle.enterForeground);
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isReminderSwitchOn()).toBe(false);
   expect(screen.getByText('Notifications are turned off')).toBeOnTheScreen();
 });
 

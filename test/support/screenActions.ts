@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import { getControl, pressButtons, pressControl, runAndSettle } from './appHarness';
@@ -13,8 +14,14 @@ export async function dragRow(title: string, from: number, to: number): Promise<
   await runAndSettle(() => fireEvent(getControl(`Reorder ${title}`), 'dragEnd', { from, to }));
 }
 
-export function getReminderSwitch() {
-  return screen.getByRole('switch', { name: 'Evening reminder' });
+/** Found by label, because the testing library does not recognize Android's native switch. */
+function getReminderSwitch() {
+  return screen.getByLabelText('Evening reminder');
+}
+
+/** The native switch holds its state in `on` on Android, and in `value` on iOS. */
+export function isReminderSwitchOn(): boolean {
+  return getReminderSwitch().props[Platform.OS === 'android' ? 'on' : 'value'];
 }
 
 export async function enableReminder(): Promise<void> {

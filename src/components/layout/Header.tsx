@@ -8,7 +8,7 @@ import { sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { ParentModeTimer } from '../parentMode/ParentModeTimer';
-import { getWrappingFillStyle } from './contentStyles';
+import { getWrappingFillStyle } from './wrappingFill';
 
 interface HeaderProps {
   title: string;

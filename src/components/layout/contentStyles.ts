@@ -17,14 +17,6 @@ export function getContentStyle(width: ContentWidth, gap: number = spacing.md): 
   return [...getColumnStyle(width), styles.content, { gap }];
 }
 
-/** Fills a wrapping row, and pushes its siblings to the next line when it would be under `minWidth`. */
-export function getWrappingFillStyle(
-  minWidth: number,
-): Pick<ViewStyle, 'flexBasis' | 'flexGrow' | 'flexShrink' | 'maxWidth'> {
-  // Yoga ignores the flexBasis of a row's only flexible child if it can both grow and shrink.
-  return { flexBasis: minWidth, flexGrow: 1, flexShrink: 0, maxWidth: '100%' };
-}
-
 const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
   content: { flexGrow: 1, paddingTop: spacing.xxs, paddingBottom: TOAST_CLEARANCE },

@@ -114,7 +114,7 @@ export function createExtraMission(
   memberId: string,
   fields: ExtraMissionFields,
 ): FamilyRecords {
-  if (!findLiveById(records.members, memberId) || !canAddExtraMission(records)) return records;
+  if (!findLiveById(records.members, memberId)) return records;
   const day = getLocalDay(context.now);
   const mission: Mission = {
     ...createRevision(context),

@@ -21,7 +21,7 @@ function equalsIgnoringCase(left: string, right: string): boolean {
 }
 
 /** Fixed ids let the same template, added on two devices, merge into one record. */
-function withFixedId(context: CommandContext, id: string): CommandContext {
+function createFixedIdContext(context: CommandContext, id: string): CommandContext {
   return { ...context, createId: () => id };
 }
 
@@ -46,7 +46,7 @@ function ensureFolder(
   return {
     records: findById(records.folders, id)
       ? updateRecord(records, context, 'folders', id, { ...fields, deleted: false })
-      : saveFolder(records, withFixedId(context, id), fields),
+      : saveFolder(records, createFixedIdContext(context, id), fields),
     folderId: id,
   };
 }
@@ -72,7 +72,7 @@ function addTemplate(
     });
   }
   // A record that was renamed before its deletion keeps its id, so its history keeps that title.
-  const creationContext = deletedRecord ? context : withFixedId(context, id);
+  const creationContext = deletedRecord ? context : createFixedIdContext(context, id);
   return kind === 'mission'
     ? saveMission(records, creationContext, { ...fields, folderId })
     : saveWish(records, creationContext, { ...fields, folderId });

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { getWrappingFillStyle } from '../../../components/layout/contentStyles';
+import { getWrappingFillStyle } from '../../../components/layout/wrappingFill';
 import { useLocale } from '../../../contexts/LocaleContext';
 import {
   type ChangeCounts,

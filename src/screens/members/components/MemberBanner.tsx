@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Emoji } from '../../../components/Emoji';
-import { getWrappingFillStyle } from '../../../components/layout/contentStyles';
+import { getWrappingFillStyle } from '../../../components/layout/wrappingFill';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
 import type { MemberOverview } from '../../../domain';
 import { getContrastingColor, getTint, radii, spacing, type Theme } from '../../../theme';

@@ -37,9 +37,7 @@ export function ReminderSettings(): ReactNode {
 
   const toggle = (
     <Switch
-      accessible
       aria-label={t('reminder.label')}
-      aria-checked={settings.reminderOn}
       value={settings.reminderOn}
       onValueChange={(isEnabled) => setReminderEnabled(isEnabled, content)}
       trackColor={{ true: colors.primary, false: colors.disabled }}
